@@ -1,0 +1,1 @@
+export type AlertsServices = object;
