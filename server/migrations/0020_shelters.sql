@@ -79,16 +79,12 @@ CREATE FUNCTION get_effective_operating_status(
     ELSE reported
 END;
 
--- Imported records that were deleted or merged, so that the next import does not recreate them.
+-- Imported records that were deleted, so that the next import does not recreate them.
 CREATE TABLE shelter_tombstones (
     source text NOT NULL,
     source_id text NOT NULL,
-    -- The surviving shelter of a merge, which receives the record's operating status.
-    merged_into uuid REFERENCES shelters ON DELETE SET NULL,
     PRIMARY KEY (source, source_id)
 );
-
-CREATE INDEX shelter_tombstones_merged_into_index ON shelter_tombstones (merged_into);
 
 CREATE FUNCTION insert_shelter_tombstone() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
@@ -99,14 +95,6 @@ END $$;
 
 CREATE TRIGGER shelters_tombstone AFTER DELETE ON shelters
 FOR EACH ROW WHEN (OLD.source IS NOT NULL) EXECUTE FUNCTION insert_shelter_tombstone();
-
--- Call before deleting duplicate_id, so that its source records point to survivor_id.
-CREATE FUNCTION redirect_shelter_source(duplicate_id uuid, survivor_id uuid) RETURNS void
-LANGUAGE sql AS $$
-    UPDATE shelter_tombstones SET merged_into = survivor_id WHERE merged_into = duplicate_id;
-    INSERT INTO shelter_tombstones (source, source_id, merged_into)
-    SELECT source, source_id, survivor_id FROM shelters WHERE id = duplicate_id AND source IS NOT NULL;
-$$;
 
 -- Publishes the ids of changed rows that were public before or after the statement. Past 100 ids
 -- the list is null, which keeps the payload under NOTIFY's 8,000-byte limit.
