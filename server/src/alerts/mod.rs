@@ -1,0 +1,15 @@
+mod config;
+
+pub use config::AlertsConfig;
+
+pub fn register_routes(_routes: &mut utoipa_actix_web::service_config::ServiceConfig) {}
+
+pub struct AlertService;
+
+impl AlertService {
+    pub async fn start(
+        _context: &crate::context::Context,
+    ) -> anyhow::Result<actix_web::web::Data<Self>> {
+        Ok(actix_web::web::Data::new(Self))
+    }
+}

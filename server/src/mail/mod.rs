@@ -1,0 +1,7 @@
+mod config;
+
+pub use config::MailConfig;
+
+pub fn start_jobs(_context: &crate::context::Context) -> anyhow::Result<()> {
+    Ok(())
+}

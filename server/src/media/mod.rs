@@ -1,0 +1,15 @@
+mod config;
+
+pub use config::MediaConfig;
+
+pub fn register_routes(_routes: &mut utoipa_actix_web::service_config::ServiceConfig) {}
+
+pub struct MediaService;
+
+impl MediaService {
+    pub async fn start(
+        _context: &crate::context::Context,
+    ) -> anyhow::Result<actix_web::web::Data<Self>> {
+        Ok(actix_web::web::Data::new(Self))
+    }
+}

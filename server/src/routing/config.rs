@@ -1,0 +1,2 @@
+#[derive(clap::Args, Clone, Debug)]
+pub struct RoutingConfig {}

@@ -1,0 +1,2 @@
+mod conditional;
+mod health;
