@@ -47,6 +47,8 @@ CREATE TABLE shelters (
     operating_status_source operating_status_source,
     operating_status_confirmed_at timestamptz,
     occupancy integer CHECK (occupancy >= 0),
+    -- What an official feed last reported, to tell a new report from a repeated one.
+    feed_status operating_status,
     -- When an official feed last listed the shelter as open or full; NULL once it stops doing so.
     feed_open_at timestamptz,
 
@@ -67,6 +69,9 @@ CREATE TABLE shelters (
 );
 
 CREATE INDEX shelters_location_index ON shelters USING gist (location);
+CREATE INDEX shelters_viewport_index ON shelters (lat, lon) INCLUDE (status);
+CREATE INDEX shelters_open_location_index ON shelters USING gist (location)
+WHERE operating_status = 'open';
 CREATE INDEX shelters_owner_index ON shelters (owner_id) WHERE owner_id IS NOT NULL;
 
 -- Open and full lapse to unknown after 24 hours unconfirmed. Open at or over capacity is full.
@@ -79,12 +84,41 @@ CREATE FUNCTION get_effective_operating_status(
     ELSE reported
 END;
 
--- Imported records that were deleted, so that the next import does not recreate them.
+-- Whether a shelter is public and meets every filter. A NULL array is no filter. With
+-- include_unknown, unstated hazards and unknown accommodation match; a known "no" never does.
+-- The planner inlines the body and drops the unused conditions.
+CREATE FUNCTION matches_shelter_filter(
+    shelter shelters, hazards hazard[], tags text[], accommodation text[],
+    include_unknown boolean, verified_only boolean, open_now boolean
+) RETURNS boolean LANGUAGE sql STABLE PARALLEL SAFE RETURN
+    shelter.status <> 'hidden'
+    AND (NOT verified_only OR shelter.status = 'verified')
+    AND (tags IS NULL OR shelter.tags @> tags)
+    AND (hazards IS NULL OR shelter.hazards @> hazards OR include_unknown AND shelter.hazards = '{}')
+    AND (NOT open_now OR shelter.operating_status = 'open' AND get_effective_operating_status(
+        shelter.operating_status, shelter.operating_status_confirmed_at,
+        shelter.occupancy, shelter.capacity
+    ) = 'open')
+    AND (accommodation IS NULL OR (
+        ('water' <> ALL (accommodation) OR coalesce(shelter.water, include_unknown))
+        AND ('food' <> ALL (accommodation) OR coalesce(shelter.food, include_unknown))
+        AND ('beds' <> ALL (accommodation) OR coalesce(shelter.beds, include_unknown))
+        AND ('accessible' <> ALL (accommodation) OR coalesce(shelter.accessible, include_unknown))
+        AND ('pets' <> ALL (accommodation) OR coalesce(shelter.pets, include_unknown))
+        AND ('medical' <> ALL (accommodation) OR coalesce(shelter.medical, include_unknown))
+        AND ('power' <> ALL (accommodation) OR coalesce(shelter.power, include_unknown))
+    ));
+
+-- Imported records that were deleted or merged, so that the next import does not recreate them.
 CREATE TABLE shelter_tombstones (
     source text NOT NULL,
     source_id text NOT NULL,
+    -- The surviving shelter of a merge, which receives the record's operating status.
+    merged_into uuid REFERENCES shelters ON DELETE SET NULL,
     PRIMARY KEY (source, source_id)
 );
+
+CREATE INDEX shelter_tombstones_merged_into_index ON shelter_tombstones (merged_into);
 
 CREATE FUNCTION insert_shelter_tombstone() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
@@ -95,6 +129,14 @@ END $$;
 
 CREATE TRIGGER shelters_tombstone AFTER DELETE ON shelters
 FOR EACH ROW WHEN (OLD.source IS NOT NULL) EXECUTE FUNCTION insert_shelter_tombstone();
+
+-- Call before deleting duplicate_id, so that its source records point to survivor_id.
+CREATE FUNCTION redirect_shelter_source(duplicate_id uuid, survivor_id uuid) RETURNS void
+LANGUAGE sql AS $$
+    UPDATE shelter_tombstones SET merged_into = survivor_id WHERE merged_into = duplicate_id;
+    INSERT INTO shelter_tombstones (source, source_id, merged_into)
+    SELECT source, source_id, survivor_id FROM shelters WHERE id = duplicate_id AND source IS NOT NULL;
+$$;
 
 -- Publishes the ids of changed rows that were public before or after the statement. Past 100 ids
 -- the list is null, which keeps the payload under NOTIFY's 8,000-byte limit.
