@@ -82,7 +82,7 @@ WHERE alert.threat_level > coalesce(notified.threat_level, -1)
 -- Why a traveller should not continue to a shelter, or NULL. A hidden shelter and a missing one
 -- give the same answer.
 CREATE FUNCTION get_destination_problem(shelter shelters) RETURNS destination_problem
-LANGUAGE sql STABLE RETURN CASE
+LANGUAGE sql STABLE AS $$ SELECT CASE
     WHEN (shelter).id IS NULL OR (shelter).status = 'hidden' THEN 'unavailable'::destination_problem
     ELSE CASE get_effective_operating_status(
         (shelter).operating_status, (shelter).operating_status_confirmed_at,
@@ -91,7 +91,7 @@ LANGUAGE sql STABLE RETURN CASE
         WHEN 'full' THEN 'full'::destination_problem
         WHEN 'closed' THEN 'closed'::destination_problem
     END
-END;
+END $$;
 
 -- Replaces the pending status deliveries of the registrations with one that reports `problem`.
 -- A NULL problem only withdraws them.
