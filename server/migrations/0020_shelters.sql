@@ -90,8 +90,8 @@ END;
 CREATE FUNCTION matches_shelter_filter(
     shelter shelters, hazards hazard[], tags text[], accommodation text[],
     include_unknown boolean, verified_only boolean, open_now boolean
-) RETURNS boolean LANGUAGE sql STABLE PARALLEL SAFE RETURN
-    shelter.status <> 'hidden'
+) RETURNS boolean LANGUAGE sql STABLE PARALLEL SAFE AS $$
+    SELECT shelter.status <> 'hidden'
     AND (NOT verified_only OR shelter.status = 'verified')
     AND (tags IS NULL OR shelter.tags @> tags)
     AND (hazards IS NULL OR shelter.hazards @> hazards OR include_unknown AND shelter.hazards = '{}')
@@ -107,7 +107,8 @@ CREATE FUNCTION matches_shelter_filter(
         AND ('pets' <> ALL (accommodation) OR coalesce(shelter.pets, include_unknown))
         AND ('medical' <> ALL (accommodation) OR coalesce(shelter.medical, include_unknown))
         AND ('power' <> ALL (accommodation) OR coalesce(shelter.power, include_unknown))
-    ));
+    ))
+$$;
 
 -- Imported records that were deleted or merged, so that the next import does not recreate them.
 CREATE TABLE shelter_tombstones (
