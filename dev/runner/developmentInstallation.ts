@@ -1,0 +1,40 @@
+import path from 'node:path';
+
+import { LOCAL_DATA_DIRECTORY } from '../paths';
+import type { Region } from '../region';
+import { DATABASE_URL, queryDatabase } from '../stack/database';
+import { migrateInstallation, type Installation } from '../stack/installation';
+import { confirmSampleShelters, seedInstallation } from '../stack/seed';
+import { resolveServerBinary } from '../stack/serverBinary';
+
+/** The seeded regions are recorded in the database, so that a dropped database is seeded again. */
+async function seedOnce(installation: Installation, region: Region): Promise<void> {
+  const { databaseUrl } = installation;
+  await queryDatabase(
+    databaseUrl,
+    'CREATE TABLE IF NOT EXISTS development_seeds (region text PRIMARY KEY)',
+  );
+  const seeds = await queryDatabase(
+    databaseUrl,
+    'SELECT 1 FROM development_seeds WHERE region = $1',
+    [region],
+  );
+  if (seeds.length > 0) return;
+
+  console.log(`Loading the ${region} shelters and roads…`);
+  await seedInstallation(installation, region);
+  await queryDatabase(databaseUrl, 'INSERT INTO development_seeds VALUES ($1)', [region]);
+}
+
+/** Builds the server, then migrates and seeds the database at `DATABASE_URL`. */
+export async function prepareDevelopmentInstallation(region: Region): Promise<Installation> {
+  const installation = {
+    serverBinary: await resolveServerBinary(),
+    databaseUrl: DATABASE_URL,
+    dataDirectory: path.join(LOCAL_DATA_DIRECTORY, 'server'),
+  };
+  await migrateInstallation(installation);
+  await seedOnce(installation, region);
+  await confirmSampleShelters(installation.databaseUrl);
+  return installation;
+}

@@ -1,0 +1,5 @@
+import type { AlertsServices } from '../../src/services/groups/alerts';
+
+export function createBrowserAlertsServices(): AlertsServices {
+  return {};
+}

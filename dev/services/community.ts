@@ -1,0 +1,5 @@
+import type { CommunityServices } from '../../src/services/groups/community';
+
+export function createBrowserCommunityServices(): CommunityServices {
+  return {};
+}
