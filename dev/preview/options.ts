@@ -11,8 +11,8 @@ export interface PreviewOptions {
   fixedPosition?: Coordinates;
   /** Defaults to `vector`. */
   baseMap?: BaseMapMode;
-  /** The deep link that launched the app. */
-  initialUrl?: string;
+  /** Overrides the browser's languages. */
+  languageTags?: string[];
 }
 
 /** A request that the app handed to the operating system. */
@@ -24,8 +24,7 @@ export interface DeviceAction {
 /** What a user would do outside the app. The phone frame and the browser tests call these. */
 export interface PreviewControls {
   setFontScale(fontScale: number): void;
-  setLanguage(language: string): Promise<void>;
-  openDeepLink(url: string): void;
+  setLanguage(language: string): void;
 }
 
 declare global {

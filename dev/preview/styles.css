@@ -51,4 +51,9 @@ body > div[style*='safe-area-inset'] {
   [role='tab'] *
 ) {
   zoom: var(--font-scale, 1);
+
+  /* A browser ignores `maxFontSizeMultiplier`, which the app sets on screen titles. */
+  &[role='heading'] {
+    zoom: min(var(--font-scale, 1), 1.5);
+  }
 }

@@ -4,12 +4,6 @@ import { recordDeviceAction } from './deviceActions';
 import { browserLocation, createFixedLocation } from './location';
 import { BrowserMapView } from './mapView/BrowserMapView';
 
-const deepLinkListeners = new Set<(url: string) => void>();
-
-export function openDeepLink(url: string): void {
-  deepLinkListeners.forEach(listener => listener(url));
-}
-
 function subscribeToNetworkStatus(listener: (isOnline: boolean) => void): () => void {
   const controller = new AbortController();
   const reportStatus = (): void => listener(navigator.onLine);
@@ -36,15 +30,8 @@ export function createBrowserCoreServices(options: PreviewOptions): CoreServices
       openUrl: url => recordDeviceAction('openUrl', url),
       openAppSettings: () => recordDeviceAction('openAppSettings'),
     },
-    deepLinks: {
-      getInitialUrl: async () => options.initialUrl ?? null,
-      subscribe(listener) {
-        deepLinkListeners.add(listener);
-        return () => deepLinkListeners.delete(listener);
-      },
-    },
     deviceLocale: {
-      getLanguageTags: () => [...navigator.languages],
+      getLanguageTags: () => options.languageTags ?? [...navigator.languages],
       usesMetricSystem: () => new Intl.Locale(navigator.language).maximize().region !== 'US',
     },
     MapView: BrowserMapView,

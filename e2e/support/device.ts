@@ -7,9 +7,16 @@ import { DEFAULT_POSITIONS } from '../../dev/region';
 import type { Coordinates } from '../../dev/sampleTown';
 import { getTestRun } from './testRun';
 
-export interface LaunchOptions extends Pick<PreviewOptions, 'baseMap' | 'initialUrl'> {
+export interface LaunchOptions extends Pick<PreviewOptions, 'baseMap'> {
+  /** The `nearhaven://` link that launches the app. */
+  initialUrl?: string;
   /** Defaults to the centre of the dataset's region. `null` denies the location permission. */
   position?: Coordinates | null;
+}
+
+/** In a browser, React Navigation reads a deep link from the path. */
+function getPreviewUrl(deepLink: string): string {
+  return `${getTestRun().previewUrl}/${deepLink.replace('nearhaven://', '')}`;
 }
 
 /** One phone with the app installed: a browser context with its own storage. */
@@ -21,7 +28,11 @@ export class Device {
 
   /** Starts the app, or starts it again with its stored state. */
   async launch(options: LaunchOptions = {}): Promise<void> {
-    const { position = DEFAULT_POSITIONS[this.previewOptions.region], ...overrides } = options;
+    const {
+      position = DEFAULT_POSITIONS[this.previewOptions.region],
+      initialUrl = '',
+      ...overrides
+    } = options;
     if (position) await this.setPosition(position);
     await this.page.addInitScript(
       previewOptions => {
@@ -29,7 +40,7 @@ export class Device {
       },
       { ...this.previewOptions, ...overrides },
     );
-    await this.page.goto(getTestRun().previewUrl);
+    await this.page.goto(getPreviewUrl(initialUrl));
   }
 
   /** Restarts the app with the options of the last launch. */
@@ -49,14 +60,20 @@ export class Device {
     await this.page.context().route(`${previewUrl}/**`, route => {
       const { pathname } = new URL(route.request().url());
       return route.fulfill({
-        path: path.join(previewDirectory, pathname === '/' ? 'index.html' : pathname),
+        path: path.join(
+          previewDirectory,
+          route.request().isNavigationRequest() ? 'index.html' : pathname,
+        ),
       });
     });
     await this.page.context().setOffline(isOffline);
   }
 
   async openDeepLink(url: string): Promise<void> {
-    await this.page.evaluate(link => window.previewControls.openDeepLink(link), url);
+    await this.page.evaluate(previewUrl => {
+      history.pushState(null, '', previewUrl);
+      window.dispatchEvent(new PopStateEvent('popstate'));
+    }, getPreviewUrl(url));
   }
 
   async setFontScale(fontScale: number): Promise<void> {
