@@ -1,6 +1,5 @@
 import type { Metrics } from 'react-native-safe-area-context';
 
-import type { DeepLinkService } from '../deepLinks';
 import type { DeviceLocale } from '../deviceLocale';
 import type { KeyValueStorage } from '../keyValueStorage';
 import type { LocationService } from '../location';
@@ -17,7 +16,6 @@ export interface CoreServices {
   location: LocationService;
   networkStatus: NetworkStatusService;
   systemLinks: SystemLinks;
-  deepLinks: DeepLinkService;
   deviceLocale: DeviceLocale;
   MapView: MapViewComponent;
 }

@@ -1,0 +1,16 @@
+import 'react-native-get-random-values';
+
+import { createElement } from 'react';
+import { AppRegistry } from 'react-native';
+
+import { name as appName } from './app.json';
+import { App } from './src/App';
+import { createNativeServices } from './src/services/native';
+
+const services = createNativeServices();
+
+function NativeApp() {
+  return createElement(App, { services });
+}
+
+AppRegistry.registerComponent(appName, () => NativeApp);

@@ -1,0 +1,3 @@
+export function AlertsEffects(): null {
+  return null;
+}

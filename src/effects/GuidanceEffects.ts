@@ -1,0 +1,3 @@
+export function GuidanceEffects(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SheltersEffects(): null {
+  return null;
+}

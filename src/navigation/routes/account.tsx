@@ -1,0 +1,5 @@
+export type AccountParamList = {
+  SignIn: undefined;
+};
+
+export const accountScreens = <></>;

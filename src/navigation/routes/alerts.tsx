@@ -1,0 +1,7 @@
+export type AlertsParamList = {
+  AlertDetail: { alertId: string };
+};
+
+export const alertsTab = <></>;
+
+export const alertsScreens = <></>;

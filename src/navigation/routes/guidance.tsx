@@ -1,0 +1,3 @@
+export type GuidanceParamList = Record<never, never>;
+
+export const guidanceScreens = <></>;

@@ -1,0 +1,3 @@
+export type ModerationParamList = Record<never, never>;
+
+export const moderationScreens = <></>;

@@ -1,0 +1,5 @@
+export type RouteParamList = {
+  RoutePicker: { shelterId: string };
+};
+
+export const routeScreens = <></>;

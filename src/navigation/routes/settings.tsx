@@ -1,0 +1,5 @@
+export type SettingsParamList = Record<never, never>;
+
+export const settingsTab = <></>;
+
+export const settingsScreens = <></>;

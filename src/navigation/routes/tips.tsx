@@ -1,0 +1,5 @@
+export type TipsParamList = Record<never, never>;
+
+export const tipsTab = <></>;
+
+export const tipsScreens = <></>;

@@ -1,0 +1,153 @@
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
+import { StyleSheet, View } from 'react-native';
+import NativeMapView, {
+  Polygon,
+  Polyline,
+  PROVIDER_GOOGLE,
+  type LatLng,
+  type Region,
+} from 'react-native-maps';
+
+import type { Coordinates, MapRegion } from '../../domain/coordinates';
+import type { MapViewProps } from '../mapView';
+import { GoogleMapMarker } from './GoogleMapMarker';
+import { GOOGLE_MAP_STYLES } from './googleMapStyles';
+
+const CAMERA_ANIMATION_MS = 400;
+const DASH_PATTERN = [8, 8];
+
+/** The Google Maps SDK has no error event, so tiles that take longer count as a failure. */
+const TILE_LOAD_TIMEOUT_MS = 20_000;
+
+function toLatLng({ lat, lon }: Coordinates): LatLng {
+  return { latitude: lat, longitude: lon };
+}
+
+function toNativeRegion(region: MapRegion): Region {
+  return { ...toLatLng(region), latitudeDelta: region.latDelta, longitudeDelta: region.lonDelta };
+}
+
+function fromNativeRegion(region: Region): MapRegion {
+  // Android reports a negative longitude delta for a viewport that crosses the antimeridian.
+  const lonDelta = region.longitudeDelta < 0 ? region.longitudeDelta + 360 : region.longitudeDelta;
+  return { lat: region.latitude, lon: region.longitude, latDelta: region.latitudeDelta, lonDelta };
+}
+
+export function GoogleMapView({
+  ref,
+  style,
+  accessibilityLabel,
+  initialRegion,
+  mapStyle,
+  padding,
+  markers = [],
+  polygons = [],
+  polylines = [],
+  userPosition,
+  isInteractive = true,
+  onReady,
+  onRegionChange,
+  onPress,
+  onLoadError,
+}: MapViewProps): ReactNode {
+  const mapRef = useRef<NativeMapView>(null);
+  const [isReady, setIsReady] = useState(false);
+  const [hasLoadedTiles, setHasLoadedTiles] = useState(false);
+
+  useImperativeHandle(
+    ref,
+    () => ({
+      moveToRegion(region, isAnimated) {
+        mapRef.current?.animateToRegion(
+          toNativeRegion(region),
+          isAnimated ? CAMERA_ANIMATION_MS : 0,
+        );
+      },
+      fitToPoints(points, margin, isAnimated) {
+        const edgePadding = { top: margin, right: margin, bottom: margin, left: margin };
+        mapRef.current?.fitToCoordinates(points.map(toLatLng), {
+          edgePadding,
+          animated: isAnimated,
+        });
+      },
+    }),
+    [],
+  );
+
+  const reportLoadError = useEffectEvent(() => onLoadError?.());
+  useEffect(() => {
+    if (!hasLoadedTiles) {
+      const timer = setTimeout(() => reportLoadError(), TILE_LOAD_TIMEOUT_MS);
+      return () => clearTimeout(timer);
+    }
+  }, [hasLoadedTiles]);
+
+  const reportReady = useEffectEvent(() => onReady?.());
+  useEffect(() => {
+    if (isReady) {
+      reportReady();
+    }
+  }, [isReady]);
+
+  return (
+    <View style={style} pointerEvents={isInteractive ? 'auto' : 'none'}>
+      <NativeMapView
+        ref={mapRef}
+        style={StyleSheet.absoluteFill}
+        accessibilityLabel={accessibilityLabel}
+        provider={PROVIDER_GOOGLE}
+        initialRegion={toNativeRegion(initialRegion)}
+        mapType={mapStyle === 'satellite' ? 'hybrid' : 'standard'}
+        customMapStyle={GOOGLE_MAP_STYLES[mapStyle]}
+        // Android has no map object to pad until the ready event.
+        mapPadding={isReady ? padding : undefined}
+        paddingAdjustmentBehavior="never"
+        showsUserLocation={Boolean(userPosition)}
+        showsMyLocationButton={false}
+        toolbarEnabled={false}
+        moveOnMarkerPress={false}
+        rotateEnabled={false}
+        pitchEnabled={false}
+        onMapReady={() => setIsReady(true)}
+        onMapLoaded={() => setHasLoadedTiles(true)}
+        onRegionChangeComplete={(region, details) =>
+          onRegionChange?.(fromNativeRegion(region), details.isGesture === true)
+        }
+        onPress={({ nativeEvent: { coordinate } }) =>
+          onPress?.({ lat: coordinate.latitude, lon: coordinate.longitude })
+        }
+      >
+        {polygons.map(polygon => (
+          <Polygon
+            key={polygon.id}
+            coordinates={polygon.outline.map(toLatLng)}
+            holes={polygon.holes?.map(hole => hole.map(toLatLng))}
+            strokeColor={polygon.strokeColor}
+            strokeWidth={2}
+            fillColor={polygon.fillColor}
+          />
+        ))}
+        {polylines.map((polyline, index) => (
+          <Polyline
+            key={polyline.id}
+            coordinates={polyline.points.map(toLatLng)}
+            strokeColor={polyline.color}
+            strokeWidth={polyline.width}
+            lineDashPattern={polyline.isDashed ? DASH_PATTERN : undefined}
+            zIndex={index + 1}
+          />
+        ))}
+        {markers.map(marker => (
+          <GoogleMapMarker key={marker.id} marker={marker} />
+        ))}
+      </NativeMapView>
+    </View>
+  );
+}

@@ -1,0 +1,5 @@
+import type { AccountServices } from '../../groups/account';
+
+export function createNativeAccountServices(): AccountServices {
+  return {};
+}

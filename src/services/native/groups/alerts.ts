@@ -1,0 +1,5 @@
+import type { AlertsServices } from '../../groups/alerts';
+
+export function createNativeAlertsServices(): AlertsServices {
+  return {};
+}

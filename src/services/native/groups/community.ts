@@ -1,0 +1,5 @@
+import type { CommunityServices } from '../../groups/community';
+
+export function createNativeCommunityServices(): CommunityServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { RouteServices } from '../../groups/route';
+
+export function createNativeRouteServices(): RouteServices {
+  return {};
+}

@@ -1,0 +1,65 @@
+import { createAction, type Reducer } from '@reduxjs/toolkit';
+import {
+  createMigrate,
+  persistReducer,
+  type MigrationManifest,
+  type PersistedState,
+} from 'redux-persist';
+import type { z } from 'zod';
+
+import type { KeyValueStorage } from '../services/keyValueStorage';
+
+/** Dispatched when a write fails, typically because the device storage is full. */
+export const storageWriteFailed = createAction('storage/writeFailed');
+
+export interface PersistOptions<State> {
+  /** Increase it, and add a migration under the new number, when a stored field changes shape. */
+  version: number;
+  migrations?: MigrationManifest;
+  /** The fields to store. An invalid stored field takes its initial value; the others are kept. */
+  schema: z.ZodObject & z.ZodType<Partial<State>>;
+}
+
+/** Wraps a slice's reducer so that its state is stored in an entry of its own. */
+export type PersistSlice = <State extends object>(
+  slice: { name: string; reducer: Reducer<State> },
+  options: PersistOptions<NoInfer<State>>,
+) => Reducer<State>;
+
+function pickValidFields(stored: PersistedState, schema: z.ZodObject): PersistedState {
+  if (stored === undefined) {
+    return undefined;
+  }
+  const validEntries = Object.entries(stored).flatMap(([field, value]) => {
+    const result = schema.shape[field]?.safeParse(value);
+    return result?.success ? [[field, result.data]] : [];
+  });
+  return { ...Object.fromEntries(validEntries), _persist: stored._persist };
+}
+
+export function createSlicePersister(
+  storage: KeyValueStorage,
+  onWriteError: () => void,
+): PersistSlice {
+  return <State extends object>(
+    slice: { name: string; reducer: Reducer<State> },
+    { version, migrations = {}, schema }: PersistOptions<State>,
+  ) => {
+    const migrate = createMigrate(migrations);
+    const reducer = persistReducer(
+      {
+        key: slice.name,
+        version,
+        storage,
+        whitelist: Object.keys(schema.shape),
+        // After a timeout, redux-persist would overwrite a slow entry with the initial state.
+        timeout: 0,
+        writeFailHandler: onWriteError,
+        migrate: async stored => pickValidFields(await migrate(stored, version), schema),
+      },
+      slice.reducer,
+    );
+    // The `_persist` field is internal to redux-persist, so it is omitted from the state type.
+    return reducer as unknown as Reducer<State>;
+  };
+}

@@ -1,0 +1,5 @@
+import type { PersistSlice } from '../persistence';
+
+export function createAlertsReducers(_persistSlice: PersistSlice) {
+  return {};
+}

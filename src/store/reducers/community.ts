@@ -1,0 +1,5 @@
+import type { PersistSlice } from '../persistence';
+
+export function createCommunityReducers(_persistSlice: PersistSlice) {
+  return {};
+}

@@ -1,0 +1,54 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { render } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { AppProviders } from '../src/AppProviders';
+import { DeviceEffects } from '../src/effects/DeviceEffects';
+import { RootNavigator } from '../src/navigation/RootNavigator';
+import { createAppStore } from '../src/store/createAppStore';
+import { createFakeServices } from './fakes';
+import { installFakeServer } from './fakes/server';
+
+/** Creates a rehydrated store on fake services and a fake server, then dispatches `actions`. */
+export async function createTestStore({
+  services: overrides = {},
+  routes = {},
+  actions = [],
+} = {}) {
+  const services = createFakeServices(overrides);
+  const server = installFakeServer(routes);
+  const { store, persistor } = createAppStore(services);
+  await new Promise<void>(resolve => {
+    persistor.subscribe(() => persistor.getState().bootstrapped && resolve());
+  });
+  actions.forEach(action => store.dispatch(action));
+  return { services, server, store, persistor };
+}
+
+async function renderInProviders(element, options) {
+  const context = await createTestStore(options);
+  const { services, store, persistor } = context;
+  const { unmount } = await render(
+    <AppProviders services={services} store={store} persistor={persistor}>
+      {element}
+    </AppProviders>,
+  );
+  return { ...context, unmount };
+}
+
+/** Renders the whole app. It takes the options of `createTestStore` and the launching `url`. */
+export function renderApp({ url = null, ...options } = {}) {
+  jest.mocked(Linking.getInitialURL).mockResolvedValue(url);
+  return renderInProviders(<RootNavigator />, options);
+}
+
+/** Renders one component inside the app's providers. It takes the options of `createTestStore`. */
+export function renderWithProviders(element, options = {}) {
+  return renderInProviders(
+    <NavigationContainer>
+      <DeviceEffects />
+      {element}
+    </NavigationContainer>,
+    options,
+  );
+}
