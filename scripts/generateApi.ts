@@ -43,10 +43,6 @@ async function checkOutput(path: string, content: string): Promise<void> {
   }
 }
 
-async function main(): Promise<void> {
-  const handleOutput = process.argv.includes('--check') ? checkOutput : writeOutput;
-  await handleOutput(OPENAPI_PATH, await exportOpenApi());
-  await handleOutput(CLIENT_PATH, await generateClient());
-}
-
-void main();
+const handleOutput = process.argv.includes('--check') ? checkOutput : writeOutput;
+await handleOutput(OPENAPI_PATH, await exportOpenApi());
+await handleOutput(CLIENT_PATH, await generateClient());
