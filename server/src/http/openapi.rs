@@ -23,19 +23,15 @@ pub fn build_openapi() -> utoipa::openapi::OpenApi {
         .configure(super::register_routes)
         .split_for_parts();
     document.info.license = None;
-    add_security_schemes(&mut document);
+    add_session_scheme(&mut document);
     add_problem_responses(&mut document);
     document
 }
 
-fn add_security_schemes(document: &mut utoipa::openapi::OpenApi) {
+fn add_session_scheme(document: &mut utoipa::openapi::OpenApi) {
     let components = document.components.get_or_insert_default();
-    for name in ["session", "device"] {
-        components.add_security_scheme(
-            name,
-            SecurityScheme::Http(Http::new(HttpAuthScheme::Bearer)),
-        );
-    }
+    let bearer = SecurityScheme::Http(Http::new(HttpAuthScheme::Bearer));
+    components.add_security_scheme("session", bearer);
 }
 
 /// Any operation can fail with a problem document.
