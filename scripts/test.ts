@@ -3,6 +3,9 @@
 import { execa } from 'execa';
 
 const MANIFEST = '--manifest-path server/Cargo.toml';
+// Without --all-targets, Cargo would compile the dependencies again with other features than `cargo test`.
+const BUILD_SERVER = `cargo build --locked --all-targets ${MANIFEST}`;
+const SERVER_BINARY = `${process.env.CARGO_TARGET_DIR ?? 'server/target'}/debug/nearhaven-server`;
 
 async function isOnPath(program: string): Promise<boolean> {
   return !(await execa('which', [program], { reject: false })).failed;
@@ -27,8 +30,8 @@ const COMMANDS_BY_STEP: Record<string, string[]> = {
   types: ['tsc', 'tsc --project dev'],
   app: ['jest'],
   server: [await buildServerTestCommand()],
-  api: ['tsx scripts/generateApi.ts --check'],
-  browser: ['playwright test --config e2e'],
+  api: [BUILD_SERVER, 'tsx scripts/generateApi.ts --check'],
+  browser: [BUILD_SERVER, 'playwright test --config e2e'],
   bundles: ['tsx scripts/checkPhoneBundles.ts'],
 };
 
@@ -44,6 +47,7 @@ for (const step of requestedSteps.length > 0 ? requestedSteps : Object.keys(COMM
   for (const command of commands) {
     console.log(`\n[${step}] ${command}`);
     const { failed, durationMs } = await execa(command, {
+      env: { SERVER_BINARY },
       shell: true,
       stdio: 'inherit',
       reject: false,
