@@ -6,7 +6,7 @@ CREATE TYPE protective_action AS ENUM (
 );
 CREATE TYPE alert_message_kind AS ENUM ('active', 'all_clear', 'upgrade');
 
--- The state of the national poll. The replica that locks this row is the poller.
+-- The state of the national poll.
 CREATE TABLE alert_feed (
     is_singleton boolean PRIMARY KEY DEFAULT true CHECK (is_singleton),
     checked_at timestamptz,
@@ -58,6 +58,8 @@ CREATE TABLE alerts (
     is_ended boolean NOT NULL DEFAULT false,
     ended_zone_keys text[] NOT NULL DEFAULT '{}',
     missed_poll_count integer NOT NULL DEFAULT 0,
+    -- NWS stopped listing the message without ending it. Cleared if it is listed again.
+    is_withdrawn boolean NOT NULL DEFAULT false,
     needs_fan_out boolean NOT NULL DEFAULT true
 );
 
@@ -84,10 +86,16 @@ CREATE TABLE alert_areas (
 CREATE INDEX alert_areas_alert_index ON alert_areas (alert_id);
 CREATE INDEX alert_areas_geometry_index ON alert_areas USING gist (geometry);
 
--- A message that NWS omits from 10 successful polls in a row counts as withdrawn until it returns.
+-- Repairs self-intersections and overlaps. NULL if the geometry has no area.
+CREATE FUNCTION make_valid_area(geojson text) RETURNS geometry LANGUAGE sql IMMUTABLE STRICT AS $$
+    SELECT ST_Multi(area)
+    FROM ST_CollectionExtract(ST_MakeValid(ST_GeomFromGeoJSON(geojson), 'method=structure'), 3) area
+    WHERE NOT ST_IsEmpty(area)
+$$;
+
 CREATE VIEW active_alerts AS
 SELECT * FROM alerts
-WHERE kind = 'active' AND NOT is_ended AND expires_at > now() AND missed_poll_count < 10;
+WHERE kind = 'active' AND NOT is_ended AND NOT is_withdrawn AND expires_at > now();
 
 CREATE VIEW active_alert_areas AS
 SELECT alert.*, area.geometry

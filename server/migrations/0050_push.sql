@@ -49,9 +49,13 @@ CREATE TABLE push_deliveries (
 
 CREATE INDEX push_deliveries_pending_index ON push_deliveries (registration_id)
 WHERE acknowledged_at IS NULL;
+CREATE UNIQUE INDEX push_deliveries_destination_warning_index
+ON push_deliveries (event_id, registration_id, shelter_id)
+WHERE destination_problem = 'in_warning_area';
 
--- The alert deliveries that are due and not yet written, one row per matching place. An alert
--- without a hazard passes the filter only if the device filters nothing out.
+-- The alert deliveries that are due, one row per matching place. An earlier delivery counts if the
+-- device acknowledged it or can still receive it. An alert without a hazard passes the filter only
+-- if the device filters nothing out.
 CREATE VIEW due_alert_deliveries AS
 SELECT
     place.registration_id,
@@ -59,7 +63,6 @@ SELECT
     alert.id AS alert_id,
     alert.event_id,
     alert.threat_level,
-    alert.rank,
     place.place_index
 FROM active_alert_areas alert
 JOIN push_places place ON ST_Intersects(alert.geometry, place.location)
@@ -69,6 +72,7 @@ LEFT JOIN LATERAL (
     WHERE event_id = alert.event_id
         AND registration_id = place.registration_id
         AND threat_level IS NOT NULL
+        AND (acknowledged_at IS NOT NULL OR EXISTS (SELECT FROM active_alerts WHERE id = alert_id))
     ORDER BY threat_level DESC
     LIMIT 1
 ) notified ON true

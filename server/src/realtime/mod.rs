@@ -1,19 +1,29 @@
+//! The WebSocket, which carries deliveries and change hints. Only this module uses actors.
+
+mod acknowledgements;
 mod config;
+mod connections;
+mod handlers;
+mod hints;
+mod hub;
+mod messages;
+mod session;
+
+use utoipa::OpenApi;
+use utoipa_actix_web::service_config::ServiceConfig;
 
 pub use config::RealtimeConfig;
+pub use hub::SocketHub;
 
-pub fn register_routes(_routes: &mut utoipa_actix_web::service_config::ServiceConfig) {}
+#[derive(OpenApi)]
+#[openapi(components(schemas(messages::ClientMessage, messages::ServerMessage)))]
+struct MessageDocument;
 
-pub struct SocketHub;
-
-impl SocketHub {
-    pub async fn start(
-        _context: &crate::context::Context,
-    ) -> anyhow::Result<actix_web::web::Data<Self>> {
-        Ok(actix_web::web::Data::new(Self))
-    }
+/// OpenAPI cannot describe a WebSocket, so the route is unlisted and only its messages appear.
+pub fn register_routes(routes: &mut ServiceConfig) {
+    routes.route("/ws", actix_web::web::get().to(handlers::open_socket));
 }
 
 pub fn describe_messages() -> utoipa::openapi::OpenApi {
-    utoipa::openapi::OpenApi::default()
+    MessageDocument::openapi()
 }
