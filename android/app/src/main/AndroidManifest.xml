@@ -16,7 +16,7 @@
     <queries>
         <intent>
             <action android:name="android.intent.action.VIEW" />
-            <data android:scheme="google.navigation" />
+            <data android:scheme="google.streetview" />
         </intent>
         <intent>
             <action android:name="android.intent.action.VIEW" />
