@@ -1,12 +1,16 @@
-use actix_web::{HttpRequest, HttpResponse, web};
+use actix_web::{HttpRequest, HttpResponse, get, web};
 use actix_web_actors::ws::WsResponseBuilder;
 
 use super::SocketHub;
+use super::messages::SocketMessages;
 use super::session::Session;
 use crate::error::{ApiError, ApiResult};
 
 const MAX_FRAME_BYTES: usize = 8 * 1024;
 
+/// Opens the WebSocket for deliveries and change hints.
+#[utoipa::path(tag = "realtime", responses((status = SWITCHING_PROTOCOLS, body = SocketMessages)))]
+#[get("/ws")]
 pub async fn open_socket(
     hub: web::Data<SocketHub>,
     request: HttpRequest,

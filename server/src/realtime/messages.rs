@@ -5,6 +5,14 @@ use utoipa::ToSchema;
 
 use crate::push::Delivery;
 
+/// The frames in each direction. OpenAPI has no other way to attach them to the operation.
+#[derive(ToSchema)]
+#[expect(dead_code, reason = "only the schema is used")]
+pub struct SocketMessages {
+    client: ClientMessage,
+    server: ServerMessage,
+}
+
 /// A text frame that a client sends on `GET /ws`.
 #[derive(Deserialize, ToSchema)]
 #[serde(tag = "type", rename_all = "camelCase")]

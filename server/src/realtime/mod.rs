@@ -19,9 +19,8 @@ pub use hub::SocketHub;
 #[openapi(components(schemas(messages::ClientMessage, messages::ServerMessage)))]
 struct MessageDocument;
 
-/// OpenAPI cannot describe a WebSocket, so the route is unlisted and only its messages appear.
 pub fn register_routes(routes: &mut ServiceConfig) {
-    routes.route("/ws", actix_web::web::get().to(handlers::open_socket));
+    routes.service(handlers::open_socket);
 }
 
 pub fn describe_messages() -> utoipa::openapi::OpenApi {
