@@ -1,13 +1,38 @@
+//! Public reads of shelters. Every row comes from PostgreSQL on each request, so a write through
+//! one replica is visible at once through all of them.
+
+mod clusters;
+pub mod errors;
+mod filter;
+mod handlers;
 pub mod model;
+mod nearest;
+mod pins;
+mod queries;
+mod responses;
+mod viewport;
 
-pub fn register_routes(_routes: &mut utoipa_actix_web::service_config::ServiceConfig) {}
+use actix_web::web;
+use utoipa_actix_web::service_config::ServiceConfig;
 
-pub struct ShelterService;
+use crate::context::Context;
+pub use queries::find_shelter;
+pub use responses::{Shelter, ShelterSummary};
+
+pub fn register_routes(routes: &mut ServiceConfig) {
+    routes
+        .service(handlers::list_nearest_shelters)
+        .service(handlers::list_area_shelters)
+        .service(handlers::list_shelter_pins)
+        .service(handlers::get_shelter);
+}
+
+pub struct ShelterService {
+    clusters: clusters::ClusterCache,
+}
 
 impl ShelterService {
-    pub async fn start(
-        _context: &crate::context::Context,
-    ) -> anyhow::Result<actix_web::web::Data<Self>> {
-        Ok(actix_web::web::Data::new(Self))
+    pub async fn start(_context: &Context) -> anyhow::Result<web::Data<Self>> {
+        Ok(web::Data::new(Self { clusters: clusters::ClusterCache::new() }))
     }
 }
