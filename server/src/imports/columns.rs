@@ -42,9 +42,15 @@ impl FromStr for ColumnOverride {
     fn from_str(text: &str) -> Result<Self> {
         let (field, column) = text.split_once('=').context("expected FIELD=COLUMN")?;
         let Ok(field) = normalize_key(field).parse() else {
-            bail!("unknown field {field:?}; expected one of {}", Field::VARIANTS.iter().join(", "));
+            bail!(
+                "unknown field {field:?}; expected one of {}",
+                Field::VARIANTS.iter().join(", ")
+            );
         };
-        Ok(Self { field, column: column.to_owned() })
+        Ok(Self {
+            field,
+            column: column.to_owned(),
+        })
     }
 }
 
@@ -58,7 +64,10 @@ pub struct ColumnMap {
 
 impl ColumnMap {
     pub fn new(header: Vec<String>, overrides: &[ColumnOverride]) -> Self {
-        let keys = header.iter().map(|column| normalize_key(column)).collect_vec();
+        let keys = header
+            .iter()
+            .map(|column| normalize_key(column))
+            .collect_vec();
         let find_index = |name: &str| keys.iter().position(|key| key == name);
         let explicit: HashMap<Field, usize> = overrides
             .iter()
@@ -68,7 +77,10 @@ impl ColumnMap {
         let mut indexes: HashMap<Field, usize> = Field::VARIANTS
             .iter()
             .filter_map(|&field| {
-                let index = field.get_column_names().iter().find_map(|name| find_index(name))?;
+                let index = field
+                    .get_column_names()
+                    .iter()
+                    .find_map(|name| find_index(name))?;
                 Some((field, index))
             })
             .filter(|(_, index)| !explicit.values().contains(index))
@@ -82,12 +94,20 @@ impl ColumnMap {
             indexes.remove(&Field::Status);
         }
         indexes.extend(explicit);
-        Self { header, keys, indexes }
+        Self {
+            header,
+            keys,
+            indexes,
+        }
     }
 
     /// Fails unless the columns describe shelters or the status of known shelters.
     pub fn validate(&self, overrides: &[ColumnOverride]) -> Result<()> {
-        let found = self.header.iter().map(|column| format!("{column:.40}")).join(", ");
+        let found = self
+            .header
+            .iter()
+            .map(|column| format!("{column:.40}"))
+            .join(", ");
         for ColumnOverride { field, column } in overrides {
             ensure!(
                 self.keys.contains(&normalize_key(column)),
@@ -97,7 +117,10 @@ impl ColumnMap {
         for &index in self.indexes.values().sorted() {
             let column = &self.header[index];
             let count = self.header.iter().filter(|other| *other == column).count();
-            ensure!(count == 1, "column {column:?} appears {count} times; rename all but one");
+            ensure!(
+                count == 1,
+                "column {column:?} appears {count} times; rename all but one"
+            );
         }
         if self.has(Field::Id) && self.has_status() {
             return Ok(());
@@ -107,7 +130,10 @@ impl ColumnMap {
             "no latitude and longitude columns among: {found}. Name them with --map lat=COLUMN \
              --map lon=COLUMN, or supply id and status columns to update known shelters"
         );
-        ensure!(self.has(Field::Name), "no name column among: {found}. Name it with --map name=COLUMN");
+        ensure!(
+            self.has(Field::Name),
+            "no name column among: {found}. Name it with --map name=COLUMN"
+        );
         Ok(())
     }
 
@@ -117,7 +143,8 @@ impl ColumnMap {
 
     /// The header text of the column that holds `field`.
     pub fn get_column_name(&self, field: Field) -> &str {
-        self.get_index(field).map_or("", |index| self.header[index].trim())
+        self.get_index(field)
+            .map_or("", |index| self.header[index].trim())
     }
 
     pub fn count_columns(&self) -> usize {
@@ -133,7 +160,10 @@ impl ColumnMap {
     }
 
     pub fn has_coordinates(&self) -> bool {
-        self.has(Field::Location) || COORDINATE_FIELDS.iter().any(|&(lat, lon)| self.has(lat) && self.has(lon))
+        self.has(Field::Location)
+            || COORDINATE_FIELDS
+                .iter()
+                .any(|&(lat, lon)| self.has(lat) && self.has(lon))
     }
 
     pub fn has_status(&self) -> bool {

@@ -46,19 +46,25 @@ pub struct ImportSheltersArgs {
 }
 
 fn parse_hazard(text: &str) -> Result<Hazard, String> {
-    find_variant(text).ok_or_else(|| format!("expected one of {}", Hazard::VARIANTS.iter().join(", ")))
+    find_variant(text)
+        .ok_or_else(|| format!("expected one of {}", Hazard::VARIANTS.iter().join(", ")))
 }
 
 pub async fn run_import_shelters(args: ImportSheltersArgs) -> Result<()> {
     let pool = connect_database(&args.database).await?;
     eprintln!("Reading the file");
-    let dataset = read_file(&args).with_context(|| format!("cannot import {}", args.file.display()))?;
+    let dataset =
+        read_file(&args).with_context(|| format!("cannot import {}", args.file.display()))?;
     let source = match args.source {
         Some(source) => source,
         None => infer_source(&pool, &dataset, &args.file).await?,
     };
     let is_status_list = dataset.columns.is_fema_export() && dataset.columns.has_status();
-    let mode = if is_status_list { ImportMode::StatusList } else { ImportMode::Registry };
+    let mode = if is_status_list {
+        ImportMode::StatusList
+    } else {
+        ImportMode::Registry
+    };
 
     eprintln!("Importing {} rows", dataset.records.len());
     let style = ProgressStyle::with_template("{wide_bar} {percent}%, {eta} left")?;
@@ -69,7 +75,10 @@ pub async fn run_import_shelters(args: ImportSheltersArgs) -> Result<()> {
 
     if args.dry_run {
         transaction.rollback().await?;
-        return Ok(writeln!(stdout(), "{report}\nDry run: nothing was changed")?);
+        return Ok(writeln!(
+            stdout(),
+            "{report}\nDry run: nothing was changed"
+        )?);
     }
     transaction.commit().await?;
     writeln!(stdout(), "{report}")?;

@@ -12,7 +12,9 @@ use super::field::{Field, normalize_key};
 use super::formats::{Row, Table};
 use super::report::RowNotice;
 use super::row::RowReader;
-use super::values::{normalize_id, parse_capacity, parse_count, parse_operating_status, parse_time};
+use super::values::{
+    normalize_id, parse_capacity, parse_count, parse_operating_status, parse_time,
+};
 use crate::shelters::model::{Hazard, OperatingStatus};
 
 const MAX_ID_LENGTH: usize = 200;
@@ -56,11 +58,18 @@ pub fn read_dataset(table: Table, default_hazards: &[Hazard]) -> Result<Dataset>
         let result = cells.and_then(|cells| {
             let mut reader = RowReader::new(&columns, &cells);
             let record = read_record(&mut reader, number, default_hazards)?;
-            let first_number = *row_numbers_by_id.entry(record.source_id.clone()).or_insert(number);
+            let first_number = *row_numbers_by_id
+                .entry(record.source_id.clone())
+                .or_insert(number);
             if first_number != number {
                 return Err(format!("repeats the shelter of row {first_number}"));
             }
-            warnings.extend(reader.warnings.into_iter().map(|text| RowNotice::new(number, text)));
+            warnings.extend(
+                reader
+                    .warnings
+                    .into_iter()
+                    .map(|text| RowNotice::new(number, text)),
+            );
             Ok(record)
         });
         match result {
@@ -73,13 +82,25 @@ pub fn read_dataset(table: Table, default_hazards: &[Hazard]) -> Result<Dataset>
         bail!("none of the {} rows is usable; {first}", skipped.len());
     }
     let absent_columns = list_absent_columns(&columns, default_hazards);
-    Ok(Dataset { columns, absent_columns, records, skipped, warnings })
+    Ok(Dataset {
+        columns,
+        absent_columns,
+        records,
+        skipped,
+        warnings,
+    })
 }
 
-fn read_record(row: &mut RowReader, row_number: usize, default_hazards: &[Hazard]) -> Result<Record, String> {
+fn read_record(
+    row: &mut RowReader,
+    row_number: usize,
+    default_hazards: &[Hazard],
+) -> Result<Record, String> {
     let details = read_details(row, default_hazards);
     let live_status = read_live_status(row, details.as_ref().ok());
-    let id = row.get_text(Field::Id).map(|text| normalize_id(&text).to_owned());
+    let id = row
+        .get_text(Field::Id)
+        .map(|text| normalize_id(&text).to_owned());
     if id.as_ref().is_some_and(|id| id.len() > MAX_ID_LENGTH) {
         return Err(format!("id is longer than {MAX_ID_LENGTH} bytes"));
     }
@@ -93,7 +114,12 @@ fn read_record(row: &mut RowReader, row_number: usize, default_hazards: &[Hazard
         }
         (_, Err(reason)) => return Err(reason.clone()),
     };
-    Ok(Record { row_number, source_id, details, live_status })
+    Ok(Record {
+        row_number,
+        source_id,
+        details,
+        live_status,
+    })
 }
 
 fn read_live_status(row: &mut RowReader, details: Option<&ShelterDetails>) -> Option<LiveStatus> {

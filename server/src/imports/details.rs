@@ -9,8 +9,8 @@ use super::field::{Field, normalize_key};
 use super::position::{read_location_address, read_position};
 use super::row::RowReader;
 use super::values::{
-    clean_text, find_variant, parse_boolean, parse_capacity, parse_pets,
-    parse_special_needs, split_list,
+    clean_text, find_variant, parse_boolean, parse_capacity, parse_pets, parse_special_needs,
+    split_list,
 };
 use crate::shelters::model::{
     Accommodation, Category, Hazard, MAX_DESCRIPTION_LENGTH, MAX_NAME_LENGTH, MAX_TAG_COUNT,
@@ -27,7 +27,10 @@ const OPTIONAL_COLUMNS: [(&str, &[Field]); 15] = [
     ("address", &[Field::Address, Field::City, Field::Location]),
     ("phone", &[Field::Phone]),
     ("category", &[Field::Category]),
-    ("tags", &[Field::Tags, Field::FacilityUsage, Field::SpecialNeeds]),
+    (
+        "tags",
+        &[Field::Tags, Field::FacilityUsage, Field::SpecialNeeds],
+    ),
     ("hazards", &[Field::Hazards]),
     ("capacity", &[Field::Capacity]),
     ("water", &[Field::Water]),
@@ -73,19 +76,27 @@ pub fn list_absent_columns(columns: &ColumnMap, default_hazards: &[Hazard]) -> V
 }
 
 /// Fails with the reason when the row has no usable name or position.
-pub fn read_details(row: &mut RowReader, default_hazards: &[Hazard]) -> Result<ShelterDetails, String> {
+pub fn read_details(
+    row: &mut RowReader,
+    default_hazards: &[Hazard],
+) -> Result<ShelterDetails, String> {
     let position = read_position(row)?;
     let name = read_name(row)?;
     let phone = row.get_text(Field::Phone);
-    let category = row.parse_cell(Field::Category, |text| find_variant(text).map(Some).ok_or("a category"));
+    let category = row.parse_cell(Field::Category, |text| {
+        find_variant(text).map(Some).ok_or("a category")
+    });
     let status = row.get_cell(Field::Status).and_then(find_variant);
     Ok(ShelterDetails {
         description: read_description(row),
         lat: position.lat,
         lon: position.lon,
-        address: read_address(row).map(|text| row.truncate_text(Field::Address, text, MAX_ADDRESS_LENGTH)),
+        address: read_address(row)
+            .map(|text| row.truncate_text(Field::Address, text, MAX_ADDRESS_LENGTH)),
         phone: phone.map(|text| row.truncate_text(Field::Phone, text, MAX_PHONE_LENGTH)),
-        category: category.or_else(|| infer_category(&name)).unwrap_or(Category::Other),
+        category: category
+            .or_else(|| infer_category(&name))
+            .unwrap_or(Category::Other),
         tags: read_tags(row),
         hazards: read_hazards(row, default_hazards),
         capacity: row.parse_cell(Field::Capacity, parse_capacity),
@@ -100,7 +111,9 @@ pub fn read_details(row: &mut RowReader, default_hazards: &[Hazard]) -> Result<S
 fn read_name(row: &mut RowReader) -> Result<String, String> {
     let name = row.get_text(Field::Name).ok_or("no name")?;
     if name.chars().count() < MIN_NAME_LENGTH {
-        return Err(format!("name \"{name}\" is shorter than {MIN_NAME_LENGTH} characters"));
+        return Err(format!(
+            "name \"{name}\" is shorter than {MIN_NAME_LENGTH} characters"
+        ));
     }
     Ok(row.truncate_text(Field::Name, name, MAX_NAME_LENGTH))
 }
@@ -112,18 +125,32 @@ fn read_description(row: &mut RowReader) -> String {
 }
 
 fn read_address(row: &RowReader) -> Option<String> {
-    let street = row.get_text(Field::Address).or_else(|| read_location_address(row));
+    let street = row
+        .get_text(Field::Address)
+        .or_else(|| read_location_address(row));
     let city = row.get_text(Field::City);
     if street.is_none() && city.is_none() {
         return None;
     }
-    let locality = [street, city, row.get_text(Field::State)].into_iter().flatten().join(", ");
-    Some([Some(locality), row.get_text(Field::Zip)].into_iter().flatten().join(" "))
+    let locality = [street, city, row.get_text(Field::State)]
+        .into_iter()
+        .flatten()
+        .join(", ");
+    Some(
+        [Some(locality), row.get_text(Field::Zip)]
+            .into_iter()
+            .flatten()
+            .join(" "),
+    )
 }
 
 fn read_tags(row: &mut RowReader) -> Vec<String> {
     let listed = row.get_text(Field::Tags).unwrap_or_default().to_lowercase();
-    let usage_tags: &[&str] = match row.get_cell(Field::FacilityUsage).map(normalize_key).as_deref() {
+    let usage_tags: &[&str] = match row
+        .get_cell(Field::FacilityUsage)
+        .map(normalize_key)
+        .as_deref()
+    {
         Some("evac") => &["evacuation"],
         Some("post") => &["after the event"],
         Some("both") => &["evacuation", "after the event"],
@@ -138,7 +165,11 @@ fn read_tags(row: &mut RowReader) -> Vec<String> {
         .collect_vec();
     if tags.len() > MAX_TAG_COUNT {
         let excess = tags.split_off(MAX_TAG_COUNT).join(", ");
-        row.add_warning(Field::Tags, &excess, &format!("at most {MAX_TAG_COUNT} tags"));
+        row.add_warning(
+            Field::Tags,
+            &excess,
+            &format!("at most {MAX_TAG_COUNT} tags"),
+        );
     }
     tags
 }
@@ -159,7 +190,9 @@ fn read_hazards(row: &mut RowReader, default_hazards: &[Hazard]) -> Vec<Hazard> 
 
 fn read_accommodation(row: &mut RowReader) -> Accommodation {
     // A building that fails the ADA standard may still admit a wheelchair, so only "yes" counts.
-    let ada_compliant = row.parse_cell(Field::AdaCompliant, parse_boolean).filter(|&value| value);
+    let ada_compliant = row
+        .parse_cell(Field::AdaCompliant, parse_boolean)
+        .filter(|&value| value);
     let serves_medical_needs = row
         .get_cell(Field::PopulationCode)
         .is_some_and(|code| normalize_key(code).contains("medical"));
@@ -167,9 +200,13 @@ fn read_accommodation(row: &mut RowReader) -> Accommodation {
         water: row.parse_cell(Field::Water, parse_boolean),
         food: row.parse_cell(Field::Food, parse_boolean),
         beds: row.parse_cell(Field::Beds, parse_boolean),
-        accessible: row.parse_cell(Field::Accessible, parse_boolean).or(ada_compliant),
+        accessible: row
+            .parse_cell(Field::Accessible, parse_boolean)
+            .or(ada_compliant),
         pets: row.parse_cell(Field::Pets, parse_pets),
-        medical: row.parse_cell(Field::Medical, parse_boolean).or(serves_medical_needs.then_some(true)),
+        medical: row
+            .parse_cell(Field::Medical, parse_boolean)
+            .or(serves_medical_needs.then_some(true)),
         power: row.parse_cell(Field::Power, parse_boolean),
     }
 }

@@ -33,11 +33,17 @@ pub fn is_marked_retired(name: &str) -> bool {
 
 /// The lowercase words of `name`, each with a space on both sides.
 fn pad_words(name: &str) -> String {
-    format!(" {} ", name.to_lowercase().replace(|character: char| !character.is_alphanumeric(), " "))
+    format!(
+        " {} ",
+        name.to_lowercase()
+            .replace(|character: char| !character.is_alphanumeric(), " ")
+    )
 }
 
 fn contains_any_phrase(padded_words: &str, phrases: &[&str]) -> bool {
-    phrases.iter().any(|phrase| padded_words.contains(&format!(" {phrase} ")))
+    phrases
+        .iter()
+        .any(|phrase| padded_words.contains(&format!(" {phrase} ")))
 }
 
 #[cfg(test)]

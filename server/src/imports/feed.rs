@@ -20,7 +20,12 @@ const REQUEST_TIMEOUT: Duration = Duration::from_secs(60);
 const MAX_PAGE_COUNT: usize = 100;
 const MAX_PAGE_BYTES: usize = 16 * 1024 * 1024;
 /// Added to an ArcGIS `/query` URL that does not set them.
-const ARCGIS_PARAMETERS: [(&str, &str); 4] = [("where", "1=1"), ("outFields", "*"), ("outSR", "4326"), ("f", "json")];
+const ARCGIS_PARAMETERS: [(&str, &str); 4] = [
+    ("where", "1=1"),
+    ("outFields", "*"),
+    ("outSR", "4326"),
+    ("f", "json"),
+];
 
 #[derive(Clone)]
 struct Feed {
@@ -37,25 +42,42 @@ pub fn start_jobs(context: &Context) -> Result<()> {
     };
     let user_agent = concat!("Nearhaven/", env!("CARGO_PKG_VERSION"));
     let feed = Feed {
-        client: Client::builder().timeout(REQUEST_TIMEOUT).user_agent(user_agent).build()?,
+        client: Client::builder()
+            .timeout(REQUEST_TIMEOUT)
+            .user_agent(user_agent)
+            .build()?,
         url,
         source: config.shelter_feed_source.clone(),
         pool: context.pools.jobs.clone(),
     };
     let interval = Duration::from_secs(config.shelter_feed_poll_seconds);
-    spawn_recurring_job(context, QUEUE, interval, move || feed.clone().refresh_status());
+    spawn_recurring_job(context, QUEUE, interval, move || {
+        feed.clone().refresh_status()
+    });
     Ok(())
 }
 
 impl Feed {
     /// Writes nothing unless every page arrived and parsed.
     async fn refresh_status(self) -> Result<()> {
-        let pages = self.fetch_pages().await.context("cannot fetch SHELTER_FEED_URL")?;
-        let dataset = tokio::task::spawn_blocking(move || read_pages(&pages)).await?.context("cannot read SHELTER_FEED_URL")?;
+        let pages = self
+            .fetch_pages()
+            .await
+            .context("cannot fetch SHELTER_FEED_URL")?;
+        let dataset = tokio::task::spawn_blocking(move || read_pages(&pages))
+            .await?
+            .context("cannot read SHELTER_FEED_URL")?;
 
         let mut transaction = self.pool.begin().await?;
         let progress = ProgressBar::hidden();
-        let report = store_dataset(&mut transaction, dataset, self.source, ImportMode::Feed, &progress).await?;
+        let report = store_dataset(
+            &mut transaction,
+            dataset,
+            self.source,
+            ImportMode::Feed,
+            &progress,
+        )
+        .await?;
         transaction.commit().await?;
         // Skip reasons can quote coordinates, so only counts are logged.
         tracing::info!(
@@ -73,9 +95,16 @@ impl Feed {
         let mut offset = 0;
         while pages.len() < MAX_PAGE_COUNT {
             let page = self.fetch_text(build_page_url(&self.url, offset)).await?;
-            ensure!(pages.last() != Some(&page), "the server ignores resultOffset {offset}");
-            let document = is_json(&page).then(|| json::parse_document(&page)).transpose()?;
-            let next_offset = document.filter(|document| document.has_next_page).map(|document| offset + document.features.len());
+            ensure!(
+                pages.last() != Some(&page),
+                "the server ignores resultOffset {offset}"
+            );
+            let document = is_json(&page)
+                .then(|| json::parse_document(&page))
+                .transpose()?;
+            let next_offset = document
+                .filter(|document| document.has_next_page)
+                .map(|document| offset + document.features.len());
             pages.push(page);
             match next_offset {
                 Some(next_offset) => offset = next_offset,
@@ -87,14 +116,28 @@ impl Feed {
 
     async fn fetch_text(&self, url: Url) -> Result<String> {
         // The URL can hold an access token, so errors omit it.
-        let response = self.client.get(url).send().await.and_then(reqwest::Response::error_for_status);
+        let response = self
+            .client
+            .get(url)
+            .send()
+            .await
+            .and_then(reqwest::Response::error_for_status);
         let mut response = response.map_err(reqwest::Error::without_url)?;
         let mut body = Vec::new();
-        while let Some(chunk) = response.chunk().await.map_err(reqwest::Error::without_url)? {
+        while let Some(chunk) = response
+            .chunk()
+            .await
+            .map_err(reqwest::Error::without_url)?
+        {
             body.extend_from_slice(&chunk);
-            ensure!(body.len() <= MAX_PAGE_BYTES, "a page exceeds {MAX_PAGE_BYTES} bytes");
+            ensure!(
+                body.len() <= MAX_PAGE_BYTES,
+                "a page exceeds {MAX_PAGE_BYTES} bytes"
+            );
         }
-        Ok(String::from_utf8(body)?.trim_start_matches('\u{feff}').to_owned())
+        Ok(String::from_utf8(body)?
+            .trim_start_matches('\u{feff}')
+            .to_owned())
     }
 }
 
@@ -105,7 +148,9 @@ fn build_page_url(feed_url: &Url, offset: usize) -> Url {
     }
     let mut parameters: BTreeMap<String, String> = feed_url.query_pairs().into_owned().collect();
     for (name, value) in ARCGIS_PARAMETERS {
-        parameters.entry(name.to_owned()).or_insert_with(|| value.to_owned());
+        parameters
+            .entry(name.to_owned())
+            .or_insert_with(|| value.to_owned());
     }
     if offset > 0 {
         parameters.insert("resultOffset".to_owned(), offset.to_string());
@@ -129,7 +174,11 @@ fn read_pages(pages: &[String]) -> Result<Dataset> {
     let dataset = read_dataset(table, &[])?;
     // No rows is normal outside an event; rows without any status mean that the format changed.
     ensure!(
-        dataset.records.is_empty() || dataset.records.iter().any(|record| record.live_status.is_some()),
+        dataset.records.is_empty()
+            || dataset
+                .records
+                .iter()
+                .any(|record| record.live_status.is_some()),
         "no row has an operating status"
     );
     Ok(dataset)

@@ -52,7 +52,12 @@ pub fn create_plan<'a>(
     for record in records {
         let other_source = other_sources.get(&record.row_number);
         match plan.add_record(record, known.get(&record.source_id), other_source) {
-            Ok(id) => plan.statuses.extend(record.live_status.as_ref().map(|status| StatusChange { id, status })),
+            Ok(id) => plan.statuses.extend(
+                record
+                    .live_status
+                    .as_ref()
+                    .map(|status| StatusChange { id, status }),
+            ),
             Err(reason) => plan.skipped.push(RowNotice::new(record.row_number, reason)),
         }
     }
@@ -61,12 +66,21 @@ pub fn create_plan<'a>(
 
 impl<'a> Plan<'a> {
     /// Returns the id of the record's shelter, or the reason for skipping the record.
-    fn add_record(&mut self, record: &'a Record, known: Option<&KnownRecord>, other_source: Option<&String>) -> Result<Uuid, String> {
+    fn add_record(
+        &mut self,
+        record: &'a Record,
+        known: Option<&KnownRecord>,
+        other_source: Option<&String>,
+    ) -> Result<Uuid, String> {
         let source_id = &record.source_id;
         match (known, &record.details) {
             (Some(KnownRecord::Deleted), _) => Err("a moderator deleted this shelter".to_owned()),
             (Some(&KnownRecord::Shelter(id)), Ok(details)) => {
-                self.updates.push(DetailsChange { id, source_id, details });
+                self.updates.push(DetailsChange {
+                    id,
+                    source_id,
+                    details,
+                });
                 self.matched_ids.push(id);
                 Ok(id)
             }
@@ -74,13 +88,21 @@ impl<'a> Plan<'a> {
                 self.matched_ids.push(id);
                 Ok(id)
             }
-            (None, Err(reason)) => Err(format!("no known shelter has id {source_id}, and the row cannot create one: {reason}")),
+            (None, Err(reason)) => Err(format!(
+                "no known shelter has id {source_id}, and the row cannot create one: {reason}"
+            )),
             (None, Ok(details)) => {
                 if let Some(source) = other_source {
-                    return Err(format!("already imported from the source {source:?}; pass it as --source to update it"));
+                    return Err(format!(
+                        "already imported from the source {source:?}; pass it as --source to update it"
+                    ));
                 }
                 let id = Uuid::now_v7();
-                self.inserts.push(DetailsChange { id, source_id, details });
+                self.inserts.push(DetailsChange {
+                    id,
+                    source_id,
+                    details,
+                });
                 Ok(id)
             }
         }

@@ -47,14 +47,21 @@ pub fn read_position(row: &RowReader) -> Result<Position, String> {
 /// The address lines that precede the coordinates in a location cell, joined with commas.
 pub fn read_location_address(row: &RowReader) -> Option<String> {
     let cell = row.get_cell(Field::Location)?;
-    let pair = LOCATION_PATTERNS.iter().find_map(|pattern| pattern.find(cell))?;
+    let pair = LOCATION_PATTERNS
+        .iter()
+        .find_map(|pattern| pattern.find(cell))?;
     let lines = cell[..pair.start()].lines().map(clean_text);
     Some(lines.filter(|line| !line.is_empty()).join(", ")).filter(|address| !address.is_empty())
 }
 
 fn find_location_pair(cell: &str) -> Option<(&str, &str)> {
-    let captures = LOCATION_PATTERNS.iter().find_map(|pattern| pattern.captures(cell))?;
-    Some((captures.name("lat")?.as_str(), captures.name("lon")?.as_str()))
+    let captures = LOCATION_PATTERNS
+        .iter()
+        .find_map(|pattern| pattern.captures(cell))?;
+    Some((
+        captures.name("lat")?.as_str(),
+        captures.name("lon")?.as_str(),
+    ))
 }
 
 fn parse_position(lat_text: &str, lon_text: &str) -> Result<Position, String> {
@@ -64,22 +71,37 @@ fn parse_position(lat_text: &str, lon_text: &str) -> Result<Position, String> {
         .ok_or_else(|| format!("longitude \"{lon_text:.40}\" is not in decimal degrees"))?;
 
     if lat == 0.0 || lon == 0.0 {
-        Err(format!("latitude {lat}, longitude {lon}: 0 is a placeholder for a missing coordinate"))
+        Err(format!(
+            "latitude {lat}, longitude {lon}: 0 is a placeholder for a missing coordinate"
+        ))
     } else if lat.abs() <= 90.0 && lon.abs() <= 180.0 {
         Ok(Position { lat, lon })
     } else if lon.abs() <= 90.0 && lat.abs() <= 180.0 {
-        Err(format!("latitude {lat} is outside -90 to 90; latitude and longitude may be swapped"))
+        Err(format!(
+            "latitude {lat} is outside -90 to 90; latitude and longitude may be swapped"
+        ))
     } else {
-        Err(format!("latitude {lat}, longitude {lon} are not degrees; export in WGS 84 (EPSG:4326)"))
+        Err(format!(
+            "latitude {lat}, longitude {lon} are not degrees; export in WGS 84 (EPSG:4326)"
+        ))
     }
 }
 
 /// Accepts a decimal comma, a typographic minus, a degree sign and a hemisphere letter.
 fn parse_degrees(text: &str, positive_hemisphere: char, negative_hemisphere: char) -> Option<f64> {
-    let text = text.trim().to_ascii_uppercase().replace(',', ".").replace(['−', '–'], "-");
+    let text = text
+        .trim()
+        .to_ascii_uppercase()
+        .replace(',', ".")
+        .replace(['−', '–'], "-");
     let hemispheres = [positive_hemisphere, negative_hemisphere];
-    let number = text.trim_matches(hemispheres).trim_matches(['°', ' ', '\'']);
-    let degrees = number.parse::<f64>().ok().filter(|degrees| degrees.is_finite())?;
+    let number = text
+        .trim_matches(hemispheres)
+        .trim_matches(['°', ' ', '\'']);
+    let degrees = number
+        .parse::<f64>()
+        .ok()
+        .filter(|degrees| degrees.is_finite())?;
     let is_negative = text.starts_with(negative_hemisphere) || text.ends_with(negative_hemisphere);
     Some(if is_negative { -degrees.abs() } else { degrees })
 }
@@ -93,12 +115,21 @@ mod tests {
 
     #[test]
     fn hemisphere_letters_set_the_sign() {
-        assert_eq!(parse_position("14.25° S", "W 170.5"), Ok(Position { lat: -14.25, lon: -170.5 }));
+        assert_eq!(
+            parse_position("14.25° S", "W 170.5"),
+            Ok(Position {
+                lat: -14.25,
+                lon: -170.5
+            })
+        );
     }
 
     #[test]
     fn well_known_text_lists_longitude_first() {
-        assert_eq!(find_location_pair("POINT (-157.8 21.3)"), Some(("21.3", "-157.8")));
+        assert_eq!(
+            find_location_pair("POINT (-157.8 21.3)"),
+            Some(("21.3", "-157.8"))
+        );
     }
 
     #[test]

@@ -12,7 +12,9 @@ use super::plan::{DetailsChange, KnownRecord, StatusChange};
 
 /// Makes concurrent imports run one after the other.
 pub async fn lock_imports(connection: &mut PgConnection) -> sqlx::Result<()> {
-    sqlx::query!("SELECT pg_advisory_xact_lock(hashtext('import_shelters'))").execute(connection).await?;
+    sqlx::query!("SELECT pg_advisory_xact_lock(hashtext('import_shelters'))")
+        .execute(connection)
+        .await?;
     Ok(())
 }
 
@@ -21,7 +23,10 @@ pub async fn list_known_records(
     source: &str,
     records: &[Record],
 ) -> sqlx::Result<HashMap<String, KnownRecord>> {
-    let source_ids = records.iter().map(|record| record.source_id.as_str()).collect_vec();
+    let source_ids = records
+        .iter()
+        .map(|record| record.source_id.as_str())
+        .collect_vec();
     let rows = sqlx::query!(
         r#"SELECT source_id AS "source_id!", id AS "id?", NULL::uuid AS "merged_into?"
            FROM shelters WHERE source = $1 AND source_id = ANY($2)
@@ -52,7 +57,12 @@ pub async fn find_other_sources(
     let (row_numbers, names, lats, lons): (Vec<i64>, Vec<&str>, Vec<f64>, Vec<f64>) = records
         .filter_map(|record| {
             let details = record.details.as_ref().ok()?;
-            Some((record.row_number as i64, details.name.as_str(), details.lat, details.lon))
+            Some((
+                record.row_number as i64,
+                details.name.as_str(),
+                details.lat,
+                details.lon,
+            ))
         })
         .multiunzip();
     let rows = sqlx::query!(
@@ -69,11 +79,24 @@ pub async fn find_other_sources(
     )
     .fetch_all(connection)
     .await?;
-    Ok(rows.into_iter().map(|row| (row.row_number as usize, row.source)).collect())
+    Ok(rows
+        .into_iter()
+        .map(|row| (row.row_number as usize, row.source))
+        .collect())
 }
 
-pub async fn insert_shelters(connection: &mut PgConnection, source: &str, batch: &[DetailsChange<'_>]) -> sqlx::Result<()> {
-    sqlx::query_file!("src/imports/sql/insert_shelters.sql", source, Json(batch) as _).execute(connection).await?;
+pub async fn insert_shelters(
+    connection: &mut PgConnection,
+    source: &str,
+    batch: &[DetailsChange<'_>],
+) -> sqlx::Result<()> {
+    sqlx::query_file!(
+        "src/imports/sql/insert_shelters.sql",
+        source,
+        Json(batch) as _
+    )
+    .execute(connection)
+    .await?;
     Ok(())
 }
 
@@ -82,19 +105,42 @@ pub async fn update_details(
     batch: &[DetailsChange<'_>],
     absent_columns: &[String],
 ) -> sqlx::Result<Vec<Uuid>> {
-    sqlx::query_file_scalar!("src/imports/sql/update_details.sql", Json(batch) as _, absent_columns).fetch_all(connection).await
+    sqlx::query_file_scalar!(
+        "src/imports/sql/update_details.sql",
+        Json(batch) as _,
+        absent_columns
+    )
+    .fetch_all(connection)
+    .await
 }
 
-pub async fn update_registry_status(connection: &mut PgConnection, batch: &[DetailsChange<'_>]) -> sqlx::Result<Vec<Uuid>> {
-    sqlx::query_file_scalar!("src/imports/sql/update_registry_status.sql", Json(batch) as _).fetch_all(connection).await
+pub async fn update_registry_status(
+    connection: &mut PgConnection,
+    batch: &[DetailsChange<'_>],
+) -> sqlx::Result<Vec<Uuid>> {
+    sqlx::query_file_scalar!(
+        "src/imports/sql/update_registry_status.sql",
+        Json(batch) as _
+    )
+    .fetch_all(connection)
+    .await
 }
 
-pub async fn update_live_status(connection: &mut PgConnection, batch: &[StatusChange<'_>]) -> sqlx::Result<Vec<Uuid>> {
-    sqlx::query_file_scalar!("src/imports/sql/update_live_status.sql", Json(batch) as _).fetch_all(connection).await
+pub async fn update_live_status(
+    connection: &mut PgConnection,
+    batch: &[StatusChange<'_>],
+) -> sqlx::Result<Vec<Uuid>> {
+    sqlx::query_file_scalar!("src/imports/sql/update_live_status.sql", Json(batch) as _)
+        .fetch_all(connection)
+        .await
 }
 
 /// Closes the source's shelters that a feed listed as open and that are not among `listed_ids`.
-pub async fn close_unlisted_shelters(connection: &mut PgConnection, source: &str, listed_ids: &[Uuid]) -> sqlx::Result<u64> {
+pub async fn close_unlisted_shelters(
+    connection: &mut PgConnection,
+    source: &str,
+    listed_ids: &[Uuid],
+) -> sqlx::Result<u64> {
     let result = sqlx::query!(
         "UPDATE shelters
          SET feed_status = 'closed', feed_open_at = NULL, operating_status = 'closed', occupancy = NULL,

@@ -11,7 +11,10 @@ pub struct RowNotice {
 
 impl RowNotice {
     pub fn new(row_number: usize, message: String) -> Self {
-        Self { row_number, message }
+        Self {
+            row_number,
+            message,
+        }
     }
 }
 

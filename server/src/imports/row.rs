@@ -14,7 +14,11 @@ pub struct RowReader<'a> {
 
 impl<'a> RowReader<'a> {
     pub fn new(columns: &'a ColumnMap, cells: &'a StringRecord) -> Self {
-        Self { columns, cells, warnings: Vec::new() }
+        Self {
+            columns,
+            cells,
+            warnings: Vec::new(),
+        }
     }
 
     /// The cell as written, or `None` when it is absent, blank or a placeholder.
@@ -38,7 +42,9 @@ impl<'a> RowReader<'a> {
 
     pub fn add_warning(&mut self, field: Field, text: &str, expected: &str) {
         let column = self.columns.get_column_name(field);
-        self.warnings.push(format!("ignored {column} value \"{text:.60}\": expected {expected}"));
+        self.warnings.push(format!(
+            "ignored {column} value \"{text:.60}\": expected {expected}"
+        ));
     }
 
     /// Cuts `text` to `max_length` characters, with a warning when it was longer.
@@ -46,7 +52,8 @@ impl<'a> RowReader<'a> {
         if text.chars().count() <= max_length {
             return text;
         }
-        self.warnings.push(format!("{field} was cut to {max_length} characters"));
+        self.warnings
+            .push(format!("{field} was cut to {max_length} characters"));
         text.chars().take(max_length - 1).chain(['…']).collect()
     }
 }

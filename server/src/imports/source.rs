@@ -15,10 +15,18 @@ pub async fn infer_source(pool: &PgPool, dataset: &Dataset, path: &Path) -> Resu
         return Ok(FEMA_SOURCE.to_owned());
     }
     if dataset.columns.has_coordinates() {
-        return Ok(path.file_prefix().unwrap_or_default().to_string_lossy().into_owned());
+        return Ok(path
+            .file_prefix()
+            .unwrap_or_default()
+            .to_string_lossy()
+            .into_owned());
     }
 
-    let source_ids: Vec<&str> = dataset.records.iter().map(|record| record.source_id.as_str()).collect();
+    let source_ids: Vec<&str> = dataset
+        .records
+        .iter()
+        .map(|record| record.source_id.as_str())
+        .collect();
     let sources = sqlx::query_scalar!(
         r#"SELECT DISTINCT source AS "source!" FROM shelters WHERE source_id = ANY($1) ORDER BY 1"#,
         source_ids as _

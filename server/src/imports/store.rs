@@ -33,10 +33,18 @@ pub async fn store_dataset(
     mode: ImportMode,
     progress: &ProgressBar,
 ) -> sqlx::Result<ImportReport> {
-    let Dataset { records, absent_columns, skipped, warnings, .. } = dataset;
+    let Dataset {
+        records,
+        absent_columns,
+        skipped,
+        warnings,
+        ..
+    } = dataset;
     queries::lock_imports(connection).await?;
     let known = queries::list_known_records(connection, &source, &records).await?;
-    let new_records = records.iter().filter(|record| !known.contains_key(&record.source_id));
+    let new_records = records
+        .iter()
+        .filter(|record| !known.contains_key(&record.source_id));
     let other_sources = queries::find_other_sources(connection, &source, new_records).await?;
     let mut plan = create_plan(&records, &known, &other_sources);
     if mode != ImportMode::Registry {
@@ -47,11 +55,20 @@ pub async fn store_dataset(
     let mut closed_count = 0;
     if mode == ImportMode::Feed {
         let new_ids = plan.inserts.iter().map(|insert| insert.id);
-        let listed_ids = plan.matched_ids.iter().copied().chain(new_ids).collect_vec();
+        let listed_ids = plan
+            .matched_ids
+            .iter()
+            .copied()
+            .chain(new_ids)
+            .collect_vec();
         closed_count = queries::close_unlisted_shelters(connection, &source, &listed_ids).await?;
     }
 
-    let updated_count = plan.matched_ids.iter().filter(|id| changed_ids.contains(id)).count();
+    let updated_count = plan
+        .matched_ids
+        .iter()
+        .filter(|id| changed_ids.contains(id))
+        .count();
     Ok(ImportReport {
         source,
         created_count: plan.inserts.len(),

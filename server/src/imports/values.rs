@@ -14,7 +14,8 @@ pub type Parsed<T> = Result<Option<T>, &'static str>;
 
 /// A whole number, with optional thousands separators and an optional zero fraction.
 static WHOLE_NUMBER: LazyLock<Regex> = LazyLock::new(|| {
-    Regex::new(r"^([0-9]{1,3}(?:[,.' ][0-9]{3})+|[0-9]+)(?:[.,]0+)?$").expect("the pattern is valid")
+    Regex::new(r"^([0-9]{1,3}(?:[,.' ][0-9]{3})+|[0-9]+)(?:[.,]0+)?$")
+        .expect("the pattern is valid")
 });
 
 /// Trims `text` and replaces each run of whitespace or control characters with one space.
@@ -26,7 +27,10 @@ pub fn clean_text(text: &str) -> String {
 
 /// Whether `text` is blank or one of the placeholders that exports use for a missing value.
 pub fn is_unknown(text: &str) -> bool {
-    matches!(normalize_key(text).as_str(), "" | "unk" | "unknown" | "na" | "nan" | "null" | "tbd")
+    matches!(
+        normalize_key(text).as_str(),
+        "" | "unk" | "unknown" | "na" | "nan" | "null" | "tbd"
+    )
 }
 
 pub fn parse_boolean(text: &str) -> Parsed<bool> {
@@ -49,7 +53,11 @@ pub fn parse_pets(text: &str) -> Parsed<bool> {
 
 /// Also reads the `S` that Hawaii's lists use.
 pub fn parse_special_needs(text: &str) -> Parsed<bool> {
-    if normalize_key(text) == "s" { Ok(Some(true)) } else { parse_boolean(text) }
+    if normalize_key(text) == "s" {
+        Ok(Some(true))
+    } else {
+        parse_boolean(text)
+    }
 }
 
 pub fn parse_count(text: &str) -> Parsed<i32> {
@@ -79,22 +87,31 @@ pub fn parse_operating_status(text: &str) -> Parsed<OperatingStatus> {
         "inactive" => Ok(Some(OperatingStatus::Closed)),
         // A `status` column may hold the verification status instead.
         _ if find_variant::<ShelterStatus>(text).is_some() => Ok(None),
-        _ => find_variant(text).map(Some).ok_or("open, full, closed or standby"),
+        _ => find_variant(text)
+            .map(Some)
+            .ok_or("open, full, closed or standby"),
     }
 }
 
 pub fn parse_time(text: &str) -> Parsed<DateTime<Utc>> {
-    text.parse().map(Some).map_err(|_| "an RFC 3339 time, such as 2025-09-11T14:00:00Z")
+    text.parse()
+        .map(Some)
+        .map_err(|_| "an RFC 3339 time, such as 2025-09-11T14:00:00Z")
 }
 
 /// The variant whose name equals `text`, ignoring letter case, spaces and punctuation.
 pub fn find_variant<T: VariantArray + ToString + Copy>(text: &str) -> Option<T> {
     let key = normalize_key(text);
-    T::VARIANTS.iter().copied().find(|variant| normalize_key(&variant.to_string()) == key)
+    T::VARIANTS
+        .iter()
+        .copied()
+        .find(|variant| normalize_key(&variant.to_string()) == key)
 }
 
 pub fn split_list(text: &str) -> impl Iterator<Item = &str> {
-    text.split([',', ';', '|']).map(str::trim).filter(|item| !item.is_empty())
+    text.split([',', ';', '|'])
+        .map(str::trim)
+        .filter(|item| !item.is_empty())
 }
 
 #[cfg(test)]
@@ -106,7 +123,9 @@ mod tests {
 
     #[test]
     fn counts_accept_the_number_formats_of_spreadsheets() {
-        for text in ["1200", "1,200", "1.200", "1 200", "1'200", "1200.0", "1,200.00", "1200,0"] {
+        for text in [
+            "1200", "1,200", "1.200", "1 200", "1'200", "1200.0", "1,200.00", "1200,0",
+        ] {
             assert_eq!(parse_count(text), Ok(Some(1200)), "{text}");
         }
     }

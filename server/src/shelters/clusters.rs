@@ -27,22 +27,39 @@ pub struct ClusterCache {
 
 impl ClusterCache {
     pub fn new() -> Self {
-        Self { cells: Cache::builder().max_capacity(CACHE_CAPACITY).time_to_live(CACHE_DURATION).build() }
+        Self {
+            cells: Cache::builder()
+                .max_capacity(CACHE_CAPACITY)
+                .time_to_live(CACHE_DURATION)
+                .build(),
+        }
     }
 
-    pub async fn list_cells(&self, pool: &PgPool, range: CellRange, filter: &ShelterFilter) -> ApiResult<Arc<Vec<Cell>>> {
+    pub async fn list_cells(
+        &self,
+        pool: &PgPool,
+        range: CellRange,
+        filter: &ShelterFilter,
+    ) -> ApiResult<Arc<Vec<Cell>>> {
         let load = query_cells(pool, range, filter);
         if range.get_cell_size() < MIN_CACHED_CELL_DEGREES {
             return Ok(load.await?);
         }
-        self.cells.try_get_with((range, filter.clone()), load).await.map_err(|error| {
-            tracing::warn!("cannot aggregate shelters: {error}");
-            ApiError::unavailable("the database is unavailable")
-        })
+        self.cells
+            .try_get_with((range, filter.clone()), load)
+            .await
+            .map_err(|error| {
+                tracing::warn!("cannot aggregate shelters: {error}");
+                ApiError::unavailable("the database is unavailable")
+            })
     }
 }
 
-async fn query_cells(pool: &PgPool, range: CellRange, filter: &ShelterFilter) -> sqlx::Result<Arc<Vec<Cell>>> {
+async fn query_cells(
+    pool: &PgPool,
+    range: CellRange,
+    filter: &ShelterFilter,
+) -> sqlx::Result<Arc<Vec<Cell>>> {
     let bounds = range.to_bounds();
     let cells = sqlx::query_as!(
         Cell,

@@ -64,12 +64,17 @@ impl ShelterFilter {
     }
 }
 
-fn deserialize_list<'de, D: Deserializer<'de>, T: FromStr>(deserializer: D) -> Result<Vec<T>, D::Error> {
+fn deserialize_list<'de, D: Deserializer<'de>, T: FromStr>(
+    deserializer: D,
+) -> Result<Vec<T>, D::Error> {
     String::deserialize(deserializer)?
         .to_lowercase()
         .split(',')
         .map(str::trim)
         .filter(|item| !item.is_empty())
-        .map(|item| item.parse().map_err(|_| D::Error::custom(format!("unknown value {item:?}"))))
+        .map(|item| {
+            item.parse()
+                .map_err(|_| D::Error::custom(format!("unknown value {item:?}")))
+        })
         .collect()
 }

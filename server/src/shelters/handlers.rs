@@ -12,7 +12,9 @@ use super::model::ShelterStatus;
 use super::nearest::{NearestSearch, find_nearest_page};
 use super::pins::list_markers;
 use super::queries::find_shelter;
-use super::responses::{AreaShelterList, NearestShelter, NearestShelterList, Shelter, ShelterPinList};
+use super::responses::{
+    AreaShelterList, NearestShelter, NearestShelterList, Shelter, ShelterPinList,
+};
 use super::viewport::ViewportQuery;
 use crate::accounts::OptionalUser;
 use crate::coordinates::{Latitude, Longitude};
@@ -69,11 +71,18 @@ pub async fn list_nearest_shelters(
         limit: query.limit.unwrap_or(DEFAULT_NEAREST_LIMIT),
     };
     let page = find_nearest_page(&pools.priority_reads, &search).await?;
-    let items = page.shelters.into_iter().map(|(distance, shelter)| NearestShelter {
-        summary: shelter.summary,
-        distance_meters: distance.round() as u32,
-    });
-    Ok(web::Json(NearestShelterList { items: items.collect(), radius_km: page.radius_km, next_cursor: page.next_cursor }))
+    let items = page
+        .shelters
+        .into_iter()
+        .map(|(distance, shelter)| NearestShelter {
+            summary: shelter.summary,
+            distance_meters: distance.round() as u32,
+        });
+    Ok(web::Json(NearestShelterList {
+        items: items.collect(),
+        radius_km: page.radius_km,
+        next_cursor: page.next_cursor,
+    }))
 }
 
 /// List the public shelters around a point in full, for the offline cache.
@@ -93,7 +102,11 @@ pub async fn list_area_shelters(
     };
     let page = find_nearest_page(&pool, &search).await?;
     Ok(web::Json(AreaShelterList {
-        items: page.shelters.into_iter().map(|(_, shelter)| shelter).collect(),
+        items: page
+            .shelters
+            .into_iter()
+            .map(|(_, shelter)| shelter)
+            .collect(),
         next_cursor: page.next_cursor,
     }))
 }
@@ -129,5 +142,8 @@ pub async fn get_shelter(
             || user.is_some_and(|user| user.is_moderator() || shelter.owner_id == Some(user.id))
     };
     let shelter = find_shelter(pool.get_ref(), *id).await?;
-    shelter.filter(is_visible).map(web::Json).ok_or_else(shelter_not_found)
+    shelter
+        .filter(is_visible)
+        .map(web::Json)
+        .ok_or_else(shelter_not_found)
 }

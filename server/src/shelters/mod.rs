@@ -33,6 +33,8 @@ pub struct ShelterService {
 
 impl ShelterService {
     pub async fn start(_context: &Context) -> anyhow::Result<web::Data<Self>> {
-        Ok(web::Data::new(Self { clusters: clusters::ClusterCache::new() }))
+        Ok(web::Data::new(Self {
+            clusters: clusters::ClusterCache::new(),
+        }))
     }
 }

@@ -40,12 +40,31 @@ struct Cursor {
     id: Uuid,
 }
 
-pub async fn find_nearest_page(pool: &PgPool, search: &NearestSearch<'_>) -> ApiResult<NearestPage> {
+pub async fn find_nearest_page(
+    pool: &PgPool,
+    search: &NearestSearch<'_>,
+) -> ApiResult<NearestPage> {
     if let Some(cursor) = search.cursor {
-        let Cursor { radius_km, distance_bits, id } = decode_cursor(cursor)?;
-        return fetch_page(pool, search, radius_km, Some((f64::from_bits(distance_bits), id))).await;
+        let Cursor {
+            radius_km,
+            distance_bits,
+            id,
+        } = decode_cursor(cursor)?;
+        return fetch_page(
+            pool,
+            search,
+            radius_km,
+            Some((f64::from_bits(distance_bits), id)),
+        )
+        .await;
     }
-    let page = fetch_page(pool, search, search.radius_km.unwrap_or(DEFAULT_RADIUS_KM), None).await?;
+    let page = fetch_page(
+        pool,
+        search,
+        search.radius_km.unwrap_or(DEFAULT_RADIUS_KM),
+        None,
+    )
+    .await?;
     if page.shelters.is_empty() && search.radius_km.is_none() {
         return fetch_page(pool, search, WIDENED_RADIUS_KM, None).await;
     }
@@ -63,13 +82,28 @@ async fn fetch_page(
         let detail = format!("value must be above 0 and at most {MAX_RADIUS_KM}, got {radius_km}");
         return Err(ApiError::invalid_field("radius", detail));
     }
-    let circle = Circle { lat: search.lat.degrees(), lon: search.lon.degrees(), radius_km };
+    let circle = Circle {
+        lat: search.lat.degrees(),
+        lon: search.lon.degrees(),
+        radius_km,
+    };
     let mut shelters = list_nearest(pool, &circle, search.filter, after, search.limit + 1).await?;
 
     let has_next_page = shelters.len() > search.limit;
     shelters.truncate(search.limit);
-    let next_cursor = shelters.last().filter(|_| has_next_page).map(|(distance, shelter)| {
-        encode_cursor(&Cursor { radius_km, distance_bits: distance.to_bits(), id: shelter.summary.id })
-    });
-    Ok(NearestPage { shelters, radius_km, next_cursor })
+    let next_cursor = shelters
+        .last()
+        .filter(|_| has_next_page)
+        .map(|(distance, shelter)| {
+            encode_cursor(&Cursor {
+                radius_km,
+                distance_bits: distance.to_bits(),
+                id: shelter.summary.id,
+            })
+        });
+    Ok(NearestPage {
+        shelters,
+        radius_km,
+        next_cursor,
+    })
 }

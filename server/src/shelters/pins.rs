@@ -19,15 +19,26 @@ pub async fn list_markers(
 ) -> ApiResult<ShelterPinList> {
     let pins = query_pins(pool, &[bounds], filter).await?;
     if pins.len() <= MAX_PIN_COUNT {
-        return Ok(ShelterPinList { pins, clusters: Vec::new() });
+        return Ok(ShelterPinList {
+            pins,
+            clusters: Vec::new(),
+        });
     }
 
-    let cells = cache.list_cells(pool, CellRange::from_bounds(bounds), filter).await?;
-    let (single_cells, shared_cells): (Vec<&Cell>, Vec<&Cell>) = cells.iter().partition(|cell| cell.count == 1);
+    let cells = cache
+        .list_cells(pool, CellRange::from_bounds(bounds), filter)
+        .await?;
+    let (single_cells, shared_cells): (Vec<&Cell>, Vec<&Cell>) =
+        cells.iter().partition(|cell| cell.count == 1);
     // A cell's only shelter is read again by its position, so that a pin is never a cached one.
     let points: Vec<Bounds> = single_cells
         .into_iter()
-        .map(|&Cell { lat, lon, .. }| Bounds { south: lat, west: lon, north: lat, east: lon })
+        .map(|&Cell { lat, lon, .. }| Bounds {
+            south: lat,
+            west: lon,
+            north: lat,
+            east: lon,
+        })
         .collect();
     Ok(ShelterPinList {
         pins: query_pins(pool, &points, filter).await?,
@@ -38,16 +49,27 @@ pub async fn list_markers(
 /// Rounds to about a meter, so that the summation order does not change the response's ETag.
 fn create_cluster(cell: &Cell) -> ShelterCluster {
     let round_degrees = |degrees: f64| (degrees * 1e5).round() / 1e5;
-    ShelterCluster { lat: round_degrees(cell.lat), lon: round_degrees(cell.lon), count: cell.count }
+    ShelterCluster {
+        lat: round_degrees(cell.lat),
+        lon: round_degrees(cell.lon),
+        count: cell.count,
+    }
 }
 
 /// Returns at most one pin more than `MAX_PIN_COUNT`.
-async fn query_pins(pool: &PgPool, areas: &[Bounds], filter: &ShelterFilter) -> sqlx::Result<Vec<ShelterPin>> {
-    let areas: Vec<Bounds> = areas.iter().flat_map(|area| area.split_at_antimeridian()).collect();
+async fn query_pins(
+    pool: &PgPool,
+    areas: &[Bounds],
+    filter: &ShelterFilter,
+) -> sqlx::Result<Vec<ShelterPin>> {
+    let areas: Vec<Bounds> = areas
+        .iter()
+        .flat_map(|area| area.split_at_antimeridian())
+        .collect();
     let list_edges = |get_edge: fn(&Bounds) -> f64| areas.iter().map(get_edge).collect::<Vec<_>>();
     sqlx::query_as!(
         ShelterPin,
-        r#"SELECT id, name, lat, lon, status AS "status: _",
+        r#"SELECT id, name, lat, lon, status AS "status: _", disputed,
                get_effective_operating_status(
                    operating_status, operating_status_confirmed_at, occupancy, capacity
                ) AS "operating_status!: _"

@@ -5,7 +5,9 @@ use sqlx::PgExecutor;
 use uuid::Uuid;
 
 use super::filter::ShelterFilter;
-use super::model::{Accommodation, Category, Hazard, OperatingStatus, OperatingStatusSource, ShelterStatus};
+use super::model::{
+    Accommodation, Category, Hazard, OperatingStatus, OperatingStatusSource, ShelterStatus,
+};
 use super::responses::{Shelter, ShelterSummary};
 
 /// A shelter's sort key in the nearest list: its distance in meters, then its id.
@@ -18,7 +20,10 @@ pub struct Circle {
 }
 
 /// Returns the shelter whatever its status; the caller decides who may see a hidden one.
-pub async fn find_shelter(executor: impl PgExecutor<'_>, id: Uuid) -> sqlx::Result<Option<Shelter>> {
+pub async fn find_shelter(
+    executor: impl PgExecutor<'_>,
+    id: Uuid,
+) -> sqlx::Result<Option<Shelter>> {
     let row = sqlx::query_file_as!(ShelterRow, "src/shelters/sql/find_shelter.sql", id)
         .fetch_optional(executor)
         .await?;
@@ -52,8 +57,16 @@ pub async fn list_nearest(
     )
     .fetch_all(executor)
     .await?;
-    rows.sort_by(|left, right| left.distance_meters.total_cmp(&right.distance_meters).then(left.id.cmp(&right.id)));
-    Ok(rows.into_iter().take(limit).map(|row| (row.distance_meters, row.into())).collect())
+    rows.sort_by(|left, right| {
+        left.distance_meters
+            .total_cmp(&right.distance_meters)
+            .then(left.id.cmp(&right.id))
+    });
+    Ok(rows
+        .into_iter()
+        .take(limit)
+        .map(|row| (row.distance_meters, row.into()))
+        .collect())
 }
 
 struct ShelterRow {
@@ -96,39 +109,41 @@ impl From<ShelterRow> for Shelter {
     fn from(row: ShelterRow) -> Self {
         Self {
             summary: ShelterSummary {
-id: row.id,
-name: row.name,
-lat: row.lat,
-lon: row.lon,
-address: row.address,
-phone: row.phone,
-category: row.category,
-tags: row.tags,
-hazards: row.hazards,
-capacity: row.capacity,
-occupancy: row.occupancy,
-accommodation: Accommodation {
-water: row.water,
-food: row.food,
-beds: row.beds,
-accessible: row.accessible,
-pets: row.pets,
-medical: row.medical,
-power: row.power,
-},
-flood_prone: row.flood_prone,
-status: row.status,
-disputed: row.disputed,
-operating_status: row.operating_status,
-operating_status_confirmed_at: row.operating_status_confirmed_at,
-rating_avg: row.rating_avg,
-rating_count: row.rating_count,
-},
-owner_id: row.owner_id,
-description: row.description,
-source: row.source,
-reported_operating_status: row.reported_operating_status,
-operating_status_source: row.operating_status_source,
-created_at: row.created_at,
-updated_at: row.updated_at,
-} } }
+                id: row.id,
+                name: row.name,
+                lat: row.lat,
+                lon: row.lon,
+                address: row.address,
+                phone: row.phone,
+                category: row.category,
+                tags: row.tags,
+                hazards: row.hazards,
+                capacity: row.capacity,
+                occupancy: row.occupancy,
+                accommodation: Accommodation {
+                    water: row.water,
+                    food: row.food,
+                    beds: row.beds,
+                    accessible: row.accessible,
+                    pets: row.pets,
+                    medical: row.medical,
+                    power: row.power,
+                },
+                flood_prone: row.flood_prone,
+                status: row.status,
+                disputed: row.disputed,
+                operating_status: row.operating_status,
+                operating_status_confirmed_at: row.operating_status_confirmed_at,
+                rating_avg: row.rating_avg,
+                rating_count: row.rating_count,
+            },
+            owner_id: row.owner_id,
+            description: row.description,
+            source: row.source,
+            reported_operating_status: row.reported_operating_status,
+            operating_status_source: row.operating_status_source,
+            created_at: row.created_at,
+            updated_at: row.updated_at,
+        }
+    }
+}

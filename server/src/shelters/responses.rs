@@ -5,7 +5,9 @@ use serde::Serialize;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::model::{Accommodation, Category, Hazard, OperatingStatus, OperatingStatusSource, ShelterStatus};
+use super::model::{
+    Accommodation, Category, Hazard, OperatingStatus, OperatingStatusSource, ShelterStatus,
+};
 
 /// What a list row, the filters and the ranking on the device need.
 #[derive(Clone, Debug, Serialize, ToSchema)]
@@ -100,6 +102,7 @@ pub struct ShelterPin {
     pub lat: f64,
     pub lon: f64,
     pub status: ShelterStatus,
+    pub disputed: bool,
     pub operating_status: OperatingStatus,
 }
 

@@ -37,7 +37,16 @@ impl Bounds {
         if self.west <= self.east {
             return vec![self];
         }
-        vec![Self { east: 180.0, ..self }, Self { west: -180.0, ..self }]
+        vec![
+            Self {
+                east: 180.0,
+                ..self
+            },
+            Self {
+                west: -180.0,
+                ..self
+            },
+        ]
     }
 }
 
@@ -45,9 +54,17 @@ impl ViewportQuery {
     pub fn to_bounds(&self) -> ApiResult<Bounds> {
         let (south, north) = (self.south.degrees(), self.north.degrees());
         if south > north {
-            return Err(ApiError::invalid_field("south", format!("value {south} exceeds north {north}")));
+            return Err(ApiError::invalid_field(
+                "south",
+                format!("value {south} exceeds north {north}"),
+            ));
         }
-        Ok(Bounds { south, west: self.west.degrees(), north, east: self.east.degrees() })
+        Ok(Bounds {
+            south,
+            west: self.west.degrees(),
+            north,
+            east: self.east.degrees(),
+        })
     }
 }
 
@@ -68,7 +85,9 @@ impl CellRange {
         let crosses_antimeridian = bounds.west > bounds.east;
         let width = bounds.east - bounds.west + if crosses_antimeridian { 360.0 } else { 0.0 };
         let span = width.max(bounds.north - bounds.south);
-        let level = (360.0 * MAX_CELLS_PER_SIDE / span).log2().min(MAX_GRID_LEVEL) as i32;
+        let level = (360.0 * MAX_CELLS_PER_SIDE / span)
+            .log2()
+            .min(MAX_GRID_LEVEL) as i32;
         let get_index = |degrees: f64| (degrees / get_cell_size(level)).floor() as i32;
         Self {
             level,
@@ -89,8 +108,17 @@ impl CellRange {
         let get_edge = |index: i32| f64::from(index) * self.get_cell_size();
         let (west, east) = (get_edge(self.west), get_edge(self.east + 1));
         let covers_all_longitudes = self.crosses_antimeridian && west <= east;
-        let (west, east) = if covers_all_longitudes { (-180.0, 180.0) } else { (west, east) };
-        Bounds { south: get_edge(self.south), west, north: get_edge(self.north + 1), east }
+        let (west, east) = if covers_all_longitudes {
+            (-180.0, 180.0)
+        } else {
+            (west, east)
+        };
+        Bounds {
+            south: get_edge(self.south),
+            west,
+            north: get_edge(self.north + 1),
+            east,
+        }
     }
 }
 
@@ -106,7 +134,10 @@ mod tests {
     use super::*;
 
     fn contains_longitude(bounds: Bounds, lon: f64) -> bool {
-        bounds.split_at_antimeridian().iter().any(|area| (area.west..=area.east).contains(&lon))
+        bounds
+            .split_at_antimeridian()
+            .iter()
+            .any(|area| (area.west..=area.east).contains(&lon))
     }
 
     proptest! {

@@ -13,7 +13,8 @@ const MAX_HEADER_ROW_COUNT: usize = 30;
 const LINE_BREAKS: [char; 2] = ['\r', '\n'];
 
 pub fn parse_table<'a>(text: &'a str, overrides: &[ColumnOverride]) -> Result<Table<'a>> {
-    let (delimiter, header_number, columns) = find_header(text, overrides).context("the file has no header row")?;
+    let (delimiter, header_number, columns) =
+        find_header(text, overrides).context("the file has no header row")?;
     columns.validate(overrides)?;
 
     let column_count = columns.count_columns();
@@ -21,9 +22,15 @@ pub fn parse_table<'a>(text: &'a str, overrides: &[ColumnOverride]) -> Result<Ta
         .filter(move |row| !matches!(row, Ok((number, _)) if *number <= header_number))
         .map(move |row| {
             let (number, cells) = row?;
-            Ok(Row { number, cells: check_cell_count(cells, column_count) })
+            Ok(Row {
+                number,
+                cells: check_cell_count(cells, column_count),
+            })
         });
-    Ok(Table { columns, rows: Box::new(rows) })
+    Ok(Table {
+        columns,
+        rows: Box::new(rows),
+    })
 }
 
 /// The delimiter and the leading row that together name the most fields.
@@ -31,13 +38,20 @@ fn find_header(text: &str, overrides: &[ColumnOverride]) -> Option<(u8, usize, C
     DELIMITERS
         .into_iter()
         .flat_map(|delimiter| {
-            read_rows(text, delimiter).take(MAX_HEADER_ROW_COUNT).flatten().map(move |(number, cells)| {
-                let header = cells.iter().map(str::to_owned).collect();
-                (delimiter, number, ColumnMap::new(header, overrides))
-            })
+            read_rows(text, delimiter)
+                .take(MAX_HEADER_ROW_COUNT)
+                .flatten()
+                .map(move |(number, cells)| {
+                    let header = cells.iter().map(str::to_owned).collect();
+                    (delimiter, number, ColumnMap::new(header, overrides))
+                })
         })
         .min_by_key(|(_, number, columns)| {
-            (Reverse(columns.count_fields()), *number, Reverse(columns.count_columns()))
+            (
+                Reverse(columns.count_fields()),
+                *number,
+                Reverse(columns.count_columns()),
+            )
         })
 }
 
@@ -55,10 +69,14 @@ fn read_rows(text: &str, delimiter: u8) -> impl Iterator<Item = Result<(usize, S
         let mut cells = StringRecord::new();
         while reader.read_record(&mut cells)? {
             // The reader drops empty lines, so count them in the text before the record.
-            let span = text[previous_end..reader.position().byte() as usize].trim_end_matches(LINE_BREAKS);
+            let span =
+                text[previous_end..reader.position().byte() as usize].trim_end_matches(LINE_BREAKS);
             let source = span.trim_start_matches(LINE_BREAKS);
             let separator = &span[..span.len() - source.len()];
-            number += separator.matches('\n').count().max(separator.matches('\r').count());
+            number += separator
+                .matches('\n')
+                .count()
+                .max(separator.matches('\r').count());
             previous_end += span.len();
 
             ensure!(
@@ -76,7 +94,11 @@ fn read_rows(text: &str, delimiter: u8) -> impl Iterator<Item = Result<(usize, S
 
 /// Values past the last column mean that an unquoted delimiter has shifted the cells.
 fn check_cell_count(cells: StringRecord, column_count: usize) -> Result<StringRecord, String> {
-    if cells.iter().skip(column_count).all(|cell| cell.trim().is_empty()) {
+    if cells
+        .iter()
+        .skip(column_count)
+        .all(|cell| cell.trim().is_empty())
+    {
         return Ok(cells);
     }
     Err(format!(

@@ -47,7 +47,10 @@ pub fn read_text(path: &Path) -> Result<String> {
     let mut text = String::new();
     let mut reader = DecodeReaderBytes::new(bytes).take(MAX_TEXT_BYTES);
     let result = reader.read_to_string(&mut text);
-    ensure!(reader.limit() > 0, "the file holds over 512 MiB of text; split it");
+    ensure!(
+        reader.limit() > 0,
+        "the file holds over 512 MiB of text; split it"
+    );
     match result {
         Err(error) if error.kind() == ErrorKind::InvalidData => {
             bail!("the file is not UTF-8 text; save it with the UTF-8 encoding")
@@ -61,7 +64,10 @@ pub fn read_text(path: &Path) -> Result<String> {
 pub fn parse_table<'a>(text: &'a str, overrides: &[ColumnOverride]) -> Result<Table<'a>> {
     let text = text.trim_start_matches('\u{feff}');
     ensure!(!text.trim().is_empty(), "the file is empty");
-    ensure!(!text.trim_start().starts_with('<'), "the file is HTML or XML; expected CSV, GeoJSON or JSON");
+    ensure!(
+        !text.trim_start().starts_with('<'),
+        "the file is HTML or XML; expected CSV, GeoJSON or JSON"
+    );
     if is_json(text) {
         json::create_table(json::parse_document(text)?.features, overrides)
     } else {

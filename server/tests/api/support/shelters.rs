@@ -62,6 +62,10 @@ impl ShelterBuilder {
             "INSERT INTO shelters ({names})
              SELECT {names} FROM jsonb_populate_record(NULL::shelters, $1) RETURNING id"
         );
-        sqlx::query_scalar(AssertSqlSafe(statement)).bind(self.columns).fetch_one(pool).await.unwrap()
+        sqlx::query_scalar(AssertSqlSafe(statement))
+            .bind(self.columns)
+            .fetch_one(pool)
+            .await
+            .unwrap()
     }
 }
