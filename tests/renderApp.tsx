@@ -9,6 +9,12 @@ import { createAppStore } from '../src/store/createAppStore';
 import { createFakeServices } from './fakes';
 import { installFakeServer } from './fakes/server';
 
+export function waitForRehydration(persistor) {
+  return new Promise<void>(resolve => {
+    persistor.subscribe(() => persistor.getState().bootstrapped && resolve());
+  });
+}
+
 /** Creates a rehydrated store on fake services and a fake server, then dispatches `actions`. */
 export async function createTestStore({
   services: overrides = {},
@@ -18,9 +24,7 @@ export async function createTestStore({
   const services = createFakeServices(overrides);
   const server = installFakeServer(routes);
   const { store, persistor } = createAppStore(services);
-  await new Promise<void>(resolve => {
-    persistor.subscribe(() => persistor.getState().bootstrapped && resolve());
-  });
+  await waitForRehydration(persistor);
   actions.forEach(action => store.dispatch(action));
   return { services, server, store, persistor };
 }

@@ -30,3 +30,8 @@ export function getDistanceMeters(from: Coordinates, to: Coordinates): number {
 export function createRegion(center: Coordinates, spanDegrees: number): MapRegion {
   return { lat: center.lat, lon: center.lon, latDelta: spanDegrees, lonDelta: spanDegrees };
 }
+
+/** Formats a position to about a metre, in the order that map apps and dispatchers expect. */
+export function formatCoordinates({ lat, lon }: Coordinates): string {
+  return `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
+}

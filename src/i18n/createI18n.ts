@@ -1,5 +1,4 @@
 import { createInstance, type i18n as I18n } from 'i18next';
-import { initReactI18next } from 'react-i18next';
 
 import type { Language } from '../domain/language';
 import { en } from './locales/en';
@@ -17,7 +16,7 @@ export const NAMESPACES = Object.keys(en) as (keyof typeof en)[];
 /** Returns an initialized instance. Code that runs outside React can create its own. */
 export function createI18n(language: Language): I18n {
   const i18n = createInstance();
-  void i18n.use(initReactI18next).init({
+  void i18n.init({
     resources: { en, es },
     lng: language,
     fallbackLng: 'en',

@@ -37,6 +37,20 @@ function pickValidFields(stored: PersistedState, schema: z.ZodObject): Persisted
   return { ...Object.fromEntries(validEntries), _persist: stored._persist };
 }
 
+/** After a failed read the entry may still be intact, so the initial state must not replace it. */
+function protectUnreadEntry(storage: KeyValueStorage): KeyValueStorage {
+  let read: Promise<unknown> = Promise.resolve();
+  return {
+    getItem(key) {
+      const value = storage.getItem(key);
+      read = value;
+      return value;
+    },
+    setItem: (key, value) => read.then(() => storage.setItem(key, value)),
+    removeItem: key => storage.removeItem(key),
+  };
+}
+
 export function createSlicePersister(
   storage: KeyValueStorage,
   onWriteError: () => void,
@@ -50,7 +64,7 @@ export function createSlicePersister(
       {
         key: slice.name,
         version,
-        storage,
+        storage: protectUnreadEntry(storage),
         whitelist: Object.keys(schema.shape),
         // After a timeout, redux-persist would overwrite a slow entry with the initial state.
         timeout: 0,

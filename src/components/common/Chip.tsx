@@ -9,6 +9,8 @@ import { Touchable } from './Touchable';
 
 interface ChipProps {
   label: string;
+  /** Defaults to `label`. */
+  accessibilityLabel?: string;
   icon?: IconName;
   /** Without it the chip is a static label. */
   onPress?: () => void;
@@ -22,6 +24,7 @@ interface ChipProps {
 
 export function Chip({
   label,
+  accessibilityLabel = label,
   icon,
   onPress,
   isSelected,
@@ -47,7 +50,7 @@ export function Chip({
   return (
     <Touchable
       role={role}
-      aria-label={label}
+      aria-label={accessibilityLabel}
       aria-checked={role === 'button' ? undefined : isSelected}
       disabled={isDisabled}
       onPress={() => onPress()}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing, useTheme } from '../../theme';
 import { useBannerHeight } from './OfflineFrame';
 import { ToastHost } from './ToastHost';
+import { repeatRecentToast } from './toasts';
 
 interface ModalOverlayProps {
   label: string;
@@ -25,6 +26,8 @@ export function ModalOverlay({
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
   const paddingTop = useSafeAreaInsets().top + useBannerHeight() + spacing.lg;
+
+  useEffect(() => repeatRecentToast, []);
 
   return (
     <Modal

@@ -22,5 +22,5 @@ export * from './SegmentedControl';
 export * from './Skeleton';
 export * from './Text';
 export * from './TextField';
-export * from './toasts';
+export { showErrorToast, showSuccessToast } from './toasts';
 export * from './Touchable';

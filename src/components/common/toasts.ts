@@ -1,20 +1,29 @@
 import { AccessibilityInfo } from 'react-native';
-import Toast from 'react-native-toast-message';
+import Toast, { type ToastShowParams } from 'react-native-toast-message';
 
 const ERROR_VISIBILITY_MS = 8000;
+const RECENT_TOAST_MS = 1500;
+
+let lastToast: { params: ToastShowParams; shownAt: number } | null = null;
+
+function showToast(message: string, options: ToastShowParams): void {
+  lastToast = { params: { ...options, text1: message }, shownAt: Date.now() };
+  Toast.show(lastToast.params);
+  AccessibilityInfo.announceForAccessibility(message);
+}
 
 export function showSuccessToast(message: string): void {
-  Toast.show({ type: 'success', text1: message });
-  AccessibilityInfo.announceForAccessibility(message);
+  showToast(message, { type: 'success' });
 }
 
 /** Shows a failure, with a Retry button if `onRetry` is given. */
 export function showErrorToast(message: string, onRetry?: () => void): void {
-  Toast.show({
-    type: 'error',
-    text1: message,
-    props: { onRetry },
-    visibilityTime: ERROR_VISIBILITY_MS,
-  });
-  AccessibilityInfo.announceForAccessibility(message);
+  showToast(message, { type: 'error', props: { onRetry }, visibilityTime: ERROR_VISIBILITY_MS });
+}
+
+/** A closing modal takes its toast host with it. This moves a toast just shown to the host below. */
+export function repeatRecentToast(): void {
+  if (lastToast && Date.now() - lastToast.shownAt < RECENT_TOAST_MS) {
+    Toast.show(lastToast.params);
+  }
 }

@@ -1,5 +1,6 @@
 import { MapScreen } from '../../screens/map/MapScreen';
-import { Tab } from '../navigators';
+import { ShelterDetailScreen } from '../../screens/shelter/ShelterDetailScreen';
+import { Stack, Tab } from '../navigators';
 
 export type SheltersParamList = {
   ShelterDetail: { shelterId: string };
@@ -7,4 +8,6 @@ export type SheltersParamList = {
 
 export const mapTab = <Tab.Screen name="Map" component={MapScreen} />;
 
-export const sheltersScreens = <></>;
+export const sheltersScreens = (
+  <Stack.Screen name="ShelterDetail" component={ShelterDetailScreen} />
+);

@@ -1,28 +1,104 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
 
-import { createRegion } from '../../domain/coordinates';
 import { useDeviceLocation } from '../../hooks/useDeviceLocation';
-import { useServices } from '../../services/ServicesContext';
-import { useTheme } from '../../theme';
+import { useListOrigin } from '../../hooks/useListOrigin';
+import { useNearestShelters } from '../../hooks/useNearestShelters';
+import type { PlaceSuggestion } from '../../hooks/usePlaceSuggestions';
+import { useRetryToast } from '../../hooks/useRetryToast';
+import type { TabScreenProps } from '../../navigation/types';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import {
+  areaSearched,
+  placeSearched,
+  searchCleared,
+  selectShelterFilter,
+} from '../../store/slices/mapSlice';
+import { MapControls } from './MapControls';
+import { MapSearchBar } from './MapSearchBar';
+import { NearestList } from './NearestList';
+import { NearestSheet } from './NearestSheet';
+import { QuickFilters } from './QuickFilters';
+import { ShelterMap } from './ShelterMap';
+import { useMapCamera } from './useMapCamera';
+import { useMapLayout } from './useMapLayout';
 
-export function MapScreen(): ReactNode {
-  const { t } = useTranslation();
-  const { MapView } = useServices();
-  const { isDark } = useTheme();
-  const { position } = useDeviceLocation();
+export function MapScreen({ navigation }: TabScreenProps<'Map'>): ReactNode {
+  const dispatch = useAppDispatch();
+  const location = useDeviceLocation();
+  const origin = useListOrigin();
+  const filter = useAppSelector(selectShelterFilter);
+  const nearest = useNearestShelters(origin, filter);
+  useRetryToast(nearest.error, nearest.refetch);
+
+  const [sheetIndex, setSheetIndex] = useState(1);
+  const layout = useMapLayout(sheetIndex);
+  const sheetTop = useSharedValue(layout.height - layout.mapPadding.bottom);
+  const camera = useMapCamera(
+    origin,
+    nearest.list?.entries ?? [],
+    JSON.stringify(layout.mapPadding),
+  );
+  const isLocating = origin === null && location.status === 'locating';
+
+  const showPlace = (place: PlaceSuggestion): void => {
+    if (place.shelterId) {
+      navigation.navigate('ShelterDetail', { shelterId: place.shelterId });
+    } else {
+      dispatch(placeSearched(place));
+      camera.followOrigin();
+    }
+  };
+
+  const showDevice = (): void => {
+    dispatch(searchCleared());
+    camera.followOrigin();
+    void location.requestLocation();
+  };
 
   return (
-    <MapView
-      key={position ? 'located' : 'world'}
-      style={StyleSheet.absoluteFill}
-      accessibilityLabel={t('tabs.Map')}
-      initialRegion={
-        position ? createRegion(position, 0.05) : createRegion({ lat: 30, lon: -60 }, 100)
-      }
-      mapStyle={isDark ? 'dark' : 'light'}
-      userPosition={position}
-    />
+    <View style={styles.screen} onLayout={layout.handleScreenLayout}>
+      <ShelterMap
+        camera={camera}
+        filter={filter}
+        padding={layout.mapPadding}
+        canRequestPins={!isLocating}
+      />
+      <MapSearchBar
+        top={layout.searchTop}
+        shouldFocus={origin === null && !isLocating}
+        onSelect={showPlace}
+      />
+      <View
+        style={[styles.overlay, { top: layout.overlayTop }]}
+        onLayout={layout.handleOverlayLayout}
+      >
+        <QuickFilters />
+      </View>
+      <MapControls
+        sheetTop={sheetTop}
+        minTop={layout.mapPadding.top}
+        camera={camera}
+        origin={origin}
+        onSearchArea={() => dispatch(areaSearched(camera.region))}
+        onRecenter={showDevice}
+      />
+      <NearestSheet
+        origin={origin}
+        list={nearest.list}
+        snapPoints={layout.snapPoints}
+        index={sheetIndex}
+        onIndexChange={setSheetIndex}
+        sheetTop={sheetTop}
+      >
+        <NearestList origin={origin} nearest={nearest} />
+      </NearestSheet>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, overflow: 'hidden' },
+  overlay: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
+});

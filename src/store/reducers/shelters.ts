@@ -1,5 +1,11 @@
 import type { PersistSlice } from '../persistence';
+import { mapSlice, storedMapSchema } from '../slices/mapSlice';
+import { shelterCacheSlice } from '../slices/shelterCacheSlice';
 
-export function createSheltersReducers(_persistSlice: PersistSlice) {
-  return {};
+export function createSheltersReducers(persistSlice: PersistSlice) {
+  return {
+    map: persistSlice(mapSlice, { version: 1, schema: storedMapSchema }),
+    // Too large for one storage entry; ShelterCacheStorage stores it.
+    shelterCache: shelterCacheSlice.reducer,
+  };
 }

@@ -1,0 +1,77 @@
+import axios, { AxiosError } from 'axios';
+
+import { createProblem } from '../../tests/fakes/server';
+import { createTestStore } from '../../tests/renderApp';
+import { baseApi } from './baseApi';
+
+const { readThing, writeThing } = baseApi.injectEndpoints({
+  endpoints: build => ({
+    readThing: build.query({ query: params => ({ url: '/thing', params }) }),
+    writeThing: build.mutation({ query: () => ({ url: '/thing', method: 'POST' }) }),
+  }),
+}).endpoints;
+
+const BUSY = createProblem(503, 'overloaded', { headers: { 'retry-after': '2' } });
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+test("an error carries the problem document's code and members", async () => {
+  const routes = { 'GET /thing': createProblem(409, 'conflict', { detail: 'taken' }) };
+  const { store } = await createTestStore({ routes });
+
+  const { error } = await store.dispatch(readThing.initiate());
+
+  expect(error).toMatchObject({ status: 409, code: 'conflict', problem: { detail: 'taken' } });
+});
+
+test.each([
+  [AxiosError.ERR_NETWORK, 'network'],
+  [AxiosError.ECONNABORTED, 'timeout'],
+])('%s becomes the code %s', async (axiosCode, expectedCode) => {
+  const routes = { 'GET /thing': () => Promise.reject(new AxiosError('failed', axiosCode)) };
+  const { store } = await createTestStore({ routes });
+
+  const { error } = await store.dispatch(readThing.initiate());
+
+  expect(error).toMatchObject({ status: null, code: expectedCode });
+});
+
+test("a captive portal's HTML page is an error, not data", async () => {
+  const { store } = await createTestStore();
+  axios.defaults.adapter = async config => ({ status: 200, headers: {}, config, data: '<html>' });
+
+  const result = await store.dispatch(readThing.initiate());
+
+  expect(result).toMatchObject({ isError: true, error: { code: 'unknown' } });
+});
+
+test('a refused read is repeated after one to two times Retry-After', async () => {
+  const { store, server } = await createTestStore({ routes: { 'GET /thing': BUSY } });
+
+  const request = store.dispatch(readThing.initiate());
+  await jest.advanceTimersByTimeAsync(1999);
+  expect(server.requests).toHaveLength(1);
+  server.routes['GET /thing'] = { name: 'thing' };
+  await jest.advanceTimersByTimeAsync(2001);
+
+  expect((await request).data).toEqual({ name: 'thing' });
+});
+
+test('a read that stays refused fails after three attempts', async () => {
+  const { store, server } = await createTestStore({ routes: { 'GET /thing': BUSY } });
+
+  const request = store.dispatch(readThing.initiate());
+  await jest.advanceTimersByTimeAsync(20_000);
+
+  expect((await request).error).toMatchObject({ status: 503, retryAfterSeconds: 2 });
+  expect(server.requests).toHaveLength(3);
+});
+
+test('a refused write is not repeated', async () => {
+  const { store, server } = await createTestStore({ routes: { 'POST /thing': BUSY } });
+
+  await store.dispatch(writeThing.initiate());
+
+  expect(server.requests).toHaveLength(1);
+});

@@ -1,0 +1,101 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+
+import { Chip, IconButton } from '../../components/common';
+import { getDistanceMeters } from '../../domain/coordinates';
+import { useDeviceLocation } from '../../hooks/useDeviceLocation';
+import type { ListOrigin } from '../../hooks/useListOrigin';
+import { sizes, spacing } from '../../theme';
+import { MapStyleSheet } from './MapStyleSheet';
+import type { MapCamera } from './useMapCamera';
+
+const CONTROLS_HEIGHT = 2 * sizes.touchTarget + spacing.sm + spacing.md;
+
+/** How far the centre must be from the origin, as a fraction of the map's width. */
+const SEARCH_AREA_THRESHOLD = 0.2;
+
+function isAwayFromOrigin({ region, isFollowing }: MapCamera, origin: ListOrigin | null): boolean {
+  const thresholdPoint = {
+    lat: region.lat,
+    lon: region.lon + region.lonDelta * SEARCH_AREA_THRESHOLD,
+  };
+  return (
+    !isFollowing &&
+    (origin === null ||
+      getDistanceMeters(region, origin) > getDistanceMeters(region, thresholdPoint))
+  );
+}
+
+interface MapControlsProps {
+  /** The controls move with the sheet's top edge until they reach `minTop`. */
+  sheetTop: SharedValue<number>;
+  minTop: number;
+  camera: MapCamera;
+  origin: ListOrigin | null;
+  onSearchArea: () => void;
+  onRecenter: () => void;
+}
+
+export function MapControls({
+  sheetTop,
+  minTop,
+  camera,
+  origin,
+  onSearchArea,
+  onRecenter,
+}: MapControlsProps): ReactNode {
+  const { t } = useTranslation('shelters');
+  const { position } = useDeviceLocation();
+  const [isStyleSheetOpen, setIsStyleSheetOpen] = useState(false);
+  const isOnDevice = camera.isFollowing && origin?.kind === 'device';
+  const positionStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: Math.max(minTop, sheetTop.value - CONTROLS_HEIGHT) }],
+  }));
+
+  return (
+    <Animated.View style={[styles.controls, positionStyle]}>
+      <View style={styles.searchArea}>
+        {isAwayFromOrigin(camera, origin) && (
+          <Chip label={t('map.searchArea')} icon="magnify" isFloating onPress={onSearchArea} />
+        )}
+      </View>
+      <View style={styles.buttons}>
+        <IconButton
+          icon="layers-outline"
+          variant="floating"
+          label={t('map.style.title')}
+          onPress={() => setIsStyleSheetOpen(true)}
+        />
+        <IconButton
+          icon={position ? 'crosshairs-gps' : 'crosshairs-question'}
+          variant="floating"
+          color={isOnDevice ? 'primary' : 'text'}
+          label={t('map.recenter')}
+          onPress={onRecenter}
+        />
+      </View>
+      <MapStyleSheet isVisible={isStyleSheetOpen} onClose={() => setIsStyleSheetOpen(false)} />
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: {
+    position: 'absolute',
+    top: 0,
+    left: spacing.lg + sizes.touchTarget,
+    right: spacing.lg,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    pointerEvents: 'box-none',
+  },
+  searchArea: {
+    flex: 1,
+    alignItems: 'center',
+    paddingBottom: spacing.md,
+    pointerEvents: 'box-none',
+  },
+  buttons: { gap: spacing.sm, pointerEvents: 'box-none' },
+});

@@ -1,0 +1,85 @@
+import BottomSheet, {
+  BottomSheetScrollView,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import { useRef, type ReactNode } from 'react';
+import { View } from 'react-native';
+import type { SharedValue } from 'react-native-reanimated';
+
+import type { ListOrigin } from '../../hooks/useListOrigin';
+import type { NearestList } from '../../hooks/useNearestShelters';
+import { createThemedStyles, radius, shadows, spacing } from '../../theme';
+import { NearestSheetHeader } from './NearestSheetHeader';
+
+const HALF_INDEX = 1;
+const EXPANDED_INDEX = 2;
+
+function SheetBackground({ style }: BottomSheetBackgroundProps): ReactNode {
+  return <View style={[style, useStyles().background]} />;
+}
+
+interface NearestSheetProps {
+  origin: ListOrigin | null;
+  list: NearestList | null;
+  snapPoints: number[];
+  index: number;
+  onIndexChange: (index: number) => void;
+  /** Receives the position of the sheet's top edge. */
+  sheetTop: SharedValue<number>;
+  children: ReactNode;
+}
+
+export function NearestSheet({
+  origin,
+  list,
+  snapPoints,
+  index,
+  onIndexChange,
+  sheetTop,
+  children,
+}: NearestSheetProps): ReactNode {
+  const styles = useStyles();
+  const sheetRef = useRef<BottomSheet>(null);
+  const isExpanded = index === EXPANDED_INDEX;
+
+  return (
+    <BottomSheet
+      ref={sheetRef}
+      index={HALF_INDEX}
+      snapPoints={snapPoints}
+      animatedPosition={sheetTop}
+      animateOnMount={false}
+      enableDynamicSizing={false}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      handleComponent={null}
+      backgroundComponent={SheetBackground}
+      onChange={onIndexChange}
+    >
+      <NearestSheetHeader
+        origin={origin}
+        list={list}
+        isExpanded={isExpanded}
+        onToggle={() => sheetRef.current?.snapToIndex(isExpanded ? HALF_INDEX : EXPANDED_INDEX)}
+      />
+      <BottomSheetScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        {children}
+      </BottomSheetScrollView>
+    </BottomSheet>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  background: {
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.floating,
+    pointerEvents: 'none',
+  },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.xl },
+}));
