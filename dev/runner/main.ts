@@ -39,6 +39,7 @@ async function runUntilInterrupted(region: Region): Promise<void> {
   const ports = {
     api: await getPreferredPort(8080),
     metro: await getPreferredPort(8081),
+    nws: await getPreferredPort(9180),
     oidc: await getPreferredPort(9080),
     preview: await getPreferredPort(5173),
   };
@@ -49,11 +50,13 @@ async function runUntilInterrupted(region: Region): Promise<void> {
     const stack = await startStack(installation, {
       previewUrl,
       ports,
+      alertRegion: region,
       environment: { RUST_LOG: process.env.RUST_LOG ?? 'warn' },
       onServerOutput: text => process.stdout.write(text),
       onMail: mail => console.log(`Mail to ${mail.recipients.join(', ')}:\n${mail.source}`),
     });
     started.push(stack, startMetro(ports.metro));
+    await stack.signInModerator();
     started.push(
       await startDevelopmentPreview({ region, port: ports.preview, apiUrl: stack.apiUrl }),
     );
@@ -66,6 +69,9 @@ Nearhaven is running with ${region} data. Press Ctrl-C to stop.
   API                       ${stack.apiUrl}
   Metro                     http://localhost:${ports.metro}
   Test accounts (OIDC)      ${stack.oidc.url}
+  Weather service stand-in  ${stack.nws.url}
+
+Issue an alert: curl ${stack.nws.url}/control/issue -d '{"event":"Tornado Warning"}'
 `);
     await Promise.race([
       once(process, 'SIGINT'),

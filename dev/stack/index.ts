@@ -1,6 +1,8 @@
 import getPort from 'get-port';
 import type { QueryResultRow } from 'pg';
 
+import type { Region } from '../region';
+import { startNwsServer, type NwsStandIn } from '../servers/nws';
 import { startOidcIssuer, type OidcStandIn } from '../servers/oidc';
 import { promoteTestModerator, signInTestUser, type TestSession } from '../servers/oidc/signIn';
 import { startSmtpServer, type ReceivedMail, type SmtpStandIn } from '../servers/smtp';
@@ -12,7 +14,9 @@ export interface StackOptions {
   /** The origin of the browser preview, for CORS and passkeys. */
   previewUrl?: string;
   /** Each port defaults to a free one. */
-  ports?: { api?: number; oidc?: number };
+  ports?: { api?: number; nws?: number; oidc?: number };
+  /** Starts the NWS stand-in with this region's alerts. Without it, there are none. */
+  alertRegion?: Region;
   /** Overrides the server's variables. */
   environment?: Record<string, string>;
   onServerOutput?: (text: string) => void;
@@ -24,6 +28,7 @@ export interface Stack extends Installation {
   apiUrl: string;
   environment: Record<string, string>;
   server: ServerProcess;
+  nws: NwsStandIn;
   oidc: OidcStandIn;
   smtp: SmtpStandIn;
   query<Row extends QueryResultRow>(sql: string, parameters?: unknown[]): Promise<Row[]>;
@@ -41,11 +46,12 @@ export async function startStack(
 ): Promise<Stack> {
   const { serverBinary, databaseUrl } = installation;
   const { previewUrl, ports } = options;
-  const [oidc, smtp] = await Promise.all([
+  const [nws, oidc, smtp] = await Promise.all([
+    startNwsServer({ port: ports?.nws, region: options.alertRegion }),
     startOidcIssuer({ port: ports?.oidc }),
     startSmtpServer({ onMail: options.onMail }),
   ]);
-  const stopStandIns = (): Promise<unknown> => Promise.all([oidc.stop(), smtp.stop()]);
+  const stopStandIns = (): Promise<unknown> => Promise.all([nws.stop(), oidc.stop(), smtp.stop()]);
 
   const apiPort = ports?.api ?? (await getPort());
   // Passkeys require a host name; they reject an IP address.
@@ -55,7 +61,7 @@ export async function startStack(
     BIND_ADDRESS: `127.0.0.1:${apiPort}`,
     PUBLIC_URL: apiUrl,
     ...(previewUrl && { CORS_ALLOWED_ORIGINS: previewUrl, PASSKEY_ORIGINS: previewUrl }),
-    NWS_BASE_URL: `http://127.0.0.1:${await getPort()}`,
+    ...nws.environment,
     ...oidc.environment,
     ...smtp.environment,
     ...options.environment,
@@ -75,6 +81,7 @@ export async function startStack(
     apiUrl,
     environment,
     server,
+    nws,
     oidc,
     smtp,
     query: (sql, parameters) => queryDatabase(databaseUrl, sql, parameters),

@@ -1,22 +1,21 @@
+import { writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
 import { getRealDataPath, type Region } from '../region';
 import { createSampleTown, type SampleShelter } from '../sampleTown';
 import { queryDatabase } from './database';
 import { runServerCommand, type Installation } from './installation';
 
 const SAMPLE_SOURCE = 'Sample data';
+const REAL_SOURCE = 'FEMA National Shelter System';
 
-function createShelterRow({ state, sourceId, accommodation, ...fields }: SampleShelter): object {
-  const row = { ...fields, ...accommodation };
-  if (state === 'pending' || state === 'hidden') {
-    return { ...row, status: state, operating_status: 'unknown' };
-  }
+function createImportRow({ state, sourceId, ...fields }: SampleShelter): object {
+  const isVerified = state !== 'pending' && state !== 'hidden';
   return {
-    ...row,
-    status: 'verified',
-    operating_status: state,
-    operating_status_source: state === 'standby' ? 'registry' : 'moderator',
-    source: SAMPLE_SOURCE,
-    source_id: sourceId,
+    ...fields,
+    id: sourceId,
+    status: isVerified ? 'verified' : state,
+    operatingStatus: isVerified ? state : 'unknown',
   };
 }
 
@@ -30,25 +29,23 @@ export async function confirmSampleShelters(databaseUrl: string): Promise<void> 
   );
 }
 
-/** Uses SQL because `import-shelters` creates neither pending nor hidden shelters. */
-async function insertSampleShelters(databaseUrl: string): Promise<void> {
-  const columns = `name, description, lat, lon, address, phone, category, tags, hazards, capacity, occupancy,
-    water, food, beds, accessible, pets, medical, power,
-    status, operating_status, operating_status_source, source, source_id`;
-  await queryDatabase(
-    databaseUrl,
-    `INSERT INTO shelters (${columns}) SELECT ${columns} FROM json_populate_recordset(NULL::shelters, $1)`,
-    [JSON.stringify(createSampleTown().shelters.map(createShelterRow))],
-  );
-  await confirmSampleShelters(databaseUrl);
+async function importSampleTown(installation: Installation): Promise<void> {
+  const shelterPath = path.join(installation.dataDirectory, 'sample-shelters.json');
+  await writeFile(shelterPath, JSON.stringify(createSampleTown().shelters.map(createImportRow)));
+  await runServerCommand(installation, ['import-shelters', shelterPath, '--source', SAMPLE_SOURCE]);
+  await confirmSampleShelters(installation.databaseUrl);
 }
 
-/** Loads the shelters and roads of `region` into a migrated, empty installation. */
-export async function seedInstallation(installation: Installation, region: Region): Promise<void> {
-  if (region === 'real') {
-    await runServerCommand(installation, ['import-roads', getRealDataPath('roads')]);
-    await runServerCommand(installation, ['import-shelters', getRealDataPath('shelters')]);
-    return;
-  }
-  await insertSampleShelters(installation.databaseUrl);
+async function importRealData(installation: Installation): Promise<void> {
+  await runServerCommand(installation, [
+    'import-shelters',
+    getRealDataPath('shelters'),
+    '--source',
+    REAL_SOURCE,
+  ]);
+}
+
+/** Loads the shelters and roads of `region` into a migrated installation. */
+export function seedInstallation(installation: Installation, region: Region): Promise<void> {
+  return region === 'real' ? importRealData(installation) : importSampleTown(installation);
 }
