@@ -1,1 +1,11 @@
-
+mod access;
+mod errors;
+mod extract;
+mod import;
+mod pbf;
+mod real_data;
+mod requests;
+mod routes;
+mod traffic;
+mod turn_restrictions;
+mod warning_areas;

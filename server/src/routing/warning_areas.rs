@@ -1,0 +1,46 @@
+//! The warning polygons that routes should stay out of.
+
+use chrono::{DateTime, Utc};
+use geo::{Geometry, MultiPolygon, Rect};
+use sqlx::PgPool;
+use sqlx::types::Json;
+
+use crate::shelters::model::Hazard;
+
+#[derive(Clone, Debug, PartialEq)]
+pub struct WarningArea {
+    pub alert_id: String,
+    pub event: String,
+    pub hazard: Hazard,
+    pub expires_at: DateTime<Utc>,
+    pub geometry: MultiPolygon,
+}
+
+pub async fn list_warning_areas(pool: &PgPool, bounds: Rect) -> anyhow::Result<Vec<WarningArea>> {
+    let rows = sqlx::query!(
+        r#"SELECT alert_id AS "alert_id!", event AS "event!", hazard::hazard AS "hazard!: Hazard",
+                  expires_at AS "expires_at!",
+                  ST_AsGeoJSON(geometry)::json AS "geometry!: Json<geojson::Geometry>"
+           FROM active_warning_areas
+           WHERE hazard IN ('flood', 'wildfire', 'chemical')
+             AND geometry && ST_MakeEnvelope($1, $2, $3, $4, 4326)
+           ORDER BY alert_id"#,
+        bounds.min().x,
+        bounds.min().y,
+        bounds.max().x,
+        bounds.max().y,
+    )
+    .fetch_all(pool)
+    .await?;
+    rows.into_iter()
+        .map(|row| {
+            Ok(WarningArea {
+                alert_id: row.alert_id,
+                event: row.event,
+                hazard: row.hazard,
+                expires_at: row.expires_at,
+                geometry: Geometry::try_from(row.geometry.0)?.try_into()?,
+            })
+        })
+        .collect()
+}
