@@ -1,3 +1,10 @@
+export function createFakeNavigationLauncher(installedAppIds = ['googleMaps', 'waze']) {
+  return {
+    listInstalledApps: jest.fn(async () => installedAppIds),
+    openApp: jest.fn(async () => {}),
+  };
+}
+
 export function createFakeRouteServices() {
-  return {};
+  return { navigationLauncher: createFakeNavigationLauncher() };
 }

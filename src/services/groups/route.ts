@@ -1,1 +1,5 @@
-export type RouteServices = object;
+import type { NavigationLauncher } from '../navigationLauncher';
+
+export interface RouteServices {
+  navigationLauncher: NavigationLauncher;
+}

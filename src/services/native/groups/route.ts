@@ -1,5 +1,13 @@
+import { Linking, Platform } from 'react-native';
+
 import type { RouteServices } from '../../groups/route';
+import { createNavigationLauncher } from '../navigationLauncher';
 
 export function createNativeRouteServices(): RouteServices {
-  return {};
+  return {
+    navigationLauncher: createNavigationLauncher(
+      Platform.OS === 'ios' ? 'ios' : 'android',
+      Linking,
+    ),
+  };
 }
