@@ -8,10 +8,11 @@ import { createBrowserRouteServices } from './route';
 
 /** Browser stand-ins for every device capability. */
 export function createBrowserServices(options: PreviewOptions): Services {
+  const core = createBrowserCoreServices(options);
   return {
-    ...createBrowserCoreServices(options),
+    ...core,
     ...createBrowserAccountServices(),
-    ...createBrowserAlertsServices(),
+    ...createBrowserAlertsServices(core),
     ...createBrowserCommunityServices(),
     ...createBrowserRouteServices(),
   };

@@ -2,12 +2,14 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useActiveAlerts } from '../hooks/useAlertChecks';
 import { createThemedStyles } from '../theme';
 import { TabBarItem } from './TabBarItem';
 import type { TabParamList } from './types';
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
+  const alertCount = useActiveAlerts().length;
 
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
@@ -28,7 +30,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
             key={route.key}
             name={route.name as keyof TabParamList}
             isSelected={isSelected}
-            badgeCount={0}
+            badgeCount={route.name === 'Alerts' ? alertCount : 0}
             onPress={selectTab}
           />
         );

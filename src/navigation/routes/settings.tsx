@@ -1,5 +1,22 @@
-export type SettingsParamList = Record<never, never>;
+import { AlertHazardsScreen } from '../../screens/settings/AlertHazardsScreen';
+import { CreditsScreen } from '../../screens/settings/CreditsScreen';
+import { SavedPlaceScreen } from '../../screens/settings/SavedPlaceScreen';
+import { SettingsScreen } from '../../screens/settings/SettingsScreen';
+import { MODAL_SCREEN_OPTIONS, Stack, Tab } from '../navigators';
 
-export const settingsTab = <></>;
+export type SettingsParamList = {
+  AlertHazards: undefined;
+  /** Without `placeId` the screen adds a place. */
+  SavedPlace: { placeId: string } | undefined;
+  Credits: undefined;
+};
 
-export const settingsScreens = <></>;
+export const settingsTab = <Tab.Screen name="Settings" component={SettingsScreen} />;
+
+export const settingsScreens = (
+  <>
+    <Stack.Screen name="AlertHazards" component={AlertHazardsScreen} />
+    <Stack.Screen name="SavedPlace" component={SavedPlaceScreen} options={MODAL_SCREEN_OPTIONS} />
+    <Stack.Screen name="Credits" component={CreditsScreen} />
+  </>
+);

@@ -6,10 +6,11 @@ import { createNativeCoreServices } from './groups/core';
 import { createNativeRouteServices } from './groups/route';
 
 export function createNativeServices(): Services {
+  const core = createNativeCoreServices();
   return {
-    ...createNativeCoreServices(),
+    ...core,
     ...createNativeAccountServices(),
-    ...createNativeAlertsServices(),
+    ...createNativeAlertsServices(core),
     ...createNativeCommunityServices(),
     ...createNativeRouteServices(),
   };

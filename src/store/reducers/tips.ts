@@ -1,5 +1,10 @@
 import type { PersistSlice } from '../persistence';
+import { goBagSchema, goBagSlice } from '../slices/goBagSlice';
+import { tipUpdatesSchema, tipUpdatesSlice } from '../slices/tipUpdatesSlice';
 
-export function createTipsReducers(_persistSlice: PersistSlice) {
-  return {};
+export function createTipsReducers(persistSlice: PersistSlice) {
+  return {
+    goBag: persistSlice(goBagSlice, { version: 1, schema: goBagSchema }),
+    tipUpdates: persistSlice(tipUpdatesSlice, { version: 1, schema: tipUpdatesSchema }),
+  };
 }

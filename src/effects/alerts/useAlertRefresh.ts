@@ -1,0 +1,36 @@
+import { useEffect } from 'react';
+
+import { ALERT_REFRESH_INTERVAL_MS } from '../../domain/alertCheck';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { selectWatchedDeviceLocation, selectWatchedPlaces } from '../../store/alertSelectors';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { refreshAlerts, refreshLocationAlerts } from '../../store/refreshAlerts';
+import { selectIsForeground } from '../../store/slices/deviceSlice';
+
+/** Fetches alerts on launch, on resume, on reconnect, when a location changes, and periodically. */
+export function useAlertRefresh(): void {
+  const dispatch = useAppDispatch();
+  const isOnline = useIsOnline();
+  const isActive = useAppSelector(selectIsForeground) && isOnline;
+  const deviceLocation = useAppSelector(selectWatchedDeviceLocation);
+  const places = useAppSelector(selectWatchedPlaces);
+
+  useEffect(() => {
+    if (isActive && deviceLocation) {
+      void dispatch(refreshLocationAlerts(deviceLocation));
+    }
+  }, [deviceLocation, dispatch, isActive]);
+
+  useEffect(() => {
+    if (isActive) {
+      places.forEach(place => dispatch(refreshLocationAlerts(place)));
+    }
+  }, [dispatch, isActive, places]);
+
+  useEffect(() => {
+    if (isActive) {
+      const timer = setInterval(() => dispatch(refreshAlerts()), ALERT_REFRESH_INTERVAL_MS);
+      return () => clearInterval(timer);
+    }
+  }, [dispatch, isActive]);
+}

@@ -1,0 +1,82 @@
+import { useCallback, useEffect } from 'react';
+
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useLanguage } from '../../hooks/useLanguage';
+import { useServices } from '../../services/ServicesContext';
+import { selectWatchedDeviceLocation, selectWatchedPlaces } from '../../store/alertSelectors';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { checkNotificationPermission } from '../../store/notificationPermission';
+import { selectIsForeground } from '../../store/slices/deviceSlice';
+import {
+  registrationStatusChanged,
+  selectAlertHazards,
+  selectDeviceToken,
+} from '../../store/slices/notificationsSlice';
+
+/** Combines a series of taps on hazards into one request. */
+const DEBOUNCE_DELAY_MS = 300;
+const RETRY_DELAY_MS = 30_000;
+
+/** Returns a function that gives the current settings to the gateway. It changes when they do. */
+function useRegistrationUpdate(): () => Promise<void> {
+  const { pushGateway } = useServices();
+  const language = useLanguage();
+  const token = useAppSelector(selectDeviceToken);
+  const hazards = useAppSelector(selectAlertHazards);
+  const deviceLocation = useAppSelector(selectWatchedDeviceLocation);
+  const places = useAppSelector(selectWatchedPlaces);
+
+  return useCallback(() => {
+    if (token === null) {
+      return pushGateway.unregister();
+    }
+    const position = deviceLocation?.isCovered ? deviceLocation.coordinates : null;
+    const savedPlaces = places
+      .filter(place => place.isCovered)
+      .map(place => ({ ...place.coordinates, label: place.label ?? '' }));
+    return pushGateway.register(token, hazards, position?.lat ?? null, position?.lon ?? null, {
+      language,
+      savedPlaces,
+      destinationShelterId: null,
+    });
+  }, [deviceLocation, hazards, language, places, pushGateway, token]);
+}
+
+/** Keeps the server's registration equal to the settings, and retries until it is. */
+export function usePushRegistration(): void {
+  const dispatch = useAppDispatch();
+  const updateRegistration = useRegistrationUpdate();
+  const isOnline = useIsOnline();
+  const isForeground = useAppSelector(selectIsForeground);
+
+  useEffect(() => {
+    if (isForeground) {
+      void dispatch(checkNotificationPermission());
+    }
+  }, [dispatch, isForeground]);
+
+  // A resume repeats the update because Android can start its foreground service only then.
+  useEffect(() => {
+    let isSuperseded = false;
+    let timer = setTimeout(attemptUpdate, DEBOUNCE_DELAY_MS);
+
+    async function attemptUpdate(): Promise<void> {
+      const status = await updateRegistration().then(
+        () => 'registered' as const,
+        () => 'failed' as const,
+      );
+      if (isSuperseded) {
+        return;
+      }
+      dispatch(registrationStatusChanged(status));
+      if (status === 'failed' && isOnline) {
+        timer = setTimeout(attemptUpdate, RETRY_DELAY_MS);
+      }
+    }
+
+    return () => {
+      isSuperseded = true;
+      clearTimeout(timer);
+    };
+  }, [dispatch, isForeground, isOnline, updateRegistration]);
+}

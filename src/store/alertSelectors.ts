@@ -1,0 +1,71 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import { resolveAlertCheck, type AlertCheck, type WatchedLocation } from '../domain/alertCheck';
+import { isInsideAlertCoverage } from '../domain/alertCoverage';
+import type { Coordinates } from '../domain/coordinates';
+import type { RootState } from './rootReducer';
+import { selectAlertCache } from './slices/alertCacheSlice';
+import { selectIsOnline } from './slices/deviceSlice';
+import { selectDevicePosition } from './slices/locationSlice';
+import { selectSavedPlaces } from './slices/savedPlacesSlice';
+
+export const DEVICE_LOCATION_ID = 'device';
+
+/** Rounds to about 100 m, so that GPS noise causes no request and the server learns no more. */
+function roundDegrees(degrees: number): number {
+  return Math.round(degrees * 1000) / 1000;
+}
+
+function createWatchedLocation(
+  id: string,
+  label: string | null,
+  { lat, lon }: Coordinates,
+): WatchedLocation {
+  const coordinates = { lat: roundDegrees(lat), lon: roundDegrees(lon) };
+  return { id, label, coordinates, isCovered: isInsideAlertCoverage(coordinates) };
+}
+
+function createDegreesSelector(axis: keyof Coordinates): (state: RootState) => number | null {
+  return state => {
+    const position = selectDevicePosition(state);
+    return position && roundDegrees(position[axis]);
+  };
+}
+
+export const selectWatchedDeviceLocation = createSelector(
+  [createDegreesSelector('lat'), createDegreesSelector('lon')],
+  (lat, lon) =>
+    lat === null || lon === null
+      ? null
+      : createWatchedLocation(DEVICE_LOCATION_ID, null, { lat, lon }),
+);
+
+export const selectWatchedPlaces = createSelector([selectSavedPlaces], places =>
+  places.map(place => createWatchedLocation(place.id, place.label, place)),
+);
+
+/** The device position, if known, then the saved places. */
+export const selectWatchedLocations = createSelector(
+  [selectWatchedDeviceLocation, selectWatchedPlaces],
+  (device, places) => (device ? [device, ...places] : places),
+);
+
+/** One check for each watched location, in the same order. `now` is in epoch milliseconds. */
+export const selectAlertChecks = createSelector(
+  [
+    selectWatchedLocations,
+    selectAlertCache,
+    selectIsOnline,
+    (_state: RootState, now: number) => now,
+  ],
+  (locations, cache, isOnline, now): AlertCheck[] =>
+    locations.map(location => {
+      const stored = cache.snapshotsByLocationId[location.id];
+      const snapshot = stored && {
+        ...stored,
+        alerts: stored.alertIds.flatMap(alertId => cache.alertsById[alertId] ?? []),
+      };
+      const isReachable = isOnline && !(location.id in cache.errorsByLocationId);
+      return resolveAlertCheck(location, snapshot, { isReachable, now });
+    }),
+);
