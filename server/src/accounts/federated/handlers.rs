@@ -33,7 +33,7 @@ pub struct FederatedVerification {
 }
 
 /// Start a federated sign-in. The nonce can be used once, within 10 minutes.
-#[utoipa::path(tag = "accounts", responses((status = OK, body = FederatedChallenge)))]
+#[utoipa::path(tag = "sign_in", responses((status = OK, body = FederatedChallenge)))]
 #[post("/auth/federated/challenge")]
 pub async fn create_federated_challenge(
     service: web::Data<AccountService>,
@@ -48,7 +48,7 @@ pub async fn create_federated_challenge(
 
 /// Exchange an ID token for a session. The first sign-in of an identity creates its account.
 #[utoipa::path(
-    tag = "accounts",
+    tag = "sign_in",
     request_body = FederatedVerification,
     responses((status = OK, body = Session)),
 )]

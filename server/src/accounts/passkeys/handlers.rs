@@ -41,7 +41,7 @@ pub struct PasskeyVerification {
 
 /// Start a passkey registration or sign-in. The challenge can be used once, within 10 minutes.
 #[utoipa::path(
-    tag = "accounts",
+    tag = "sign_in",
     request_body = PasskeyChallengeRequest,
     responses((status = OK, body = PasskeyChallenge)),
 )]
@@ -75,7 +75,7 @@ pub async fn create_passkey_challenge(
 
 /// Finish a passkey registration or sign-in.
 #[utoipa::path(
-    tag = "accounts",
+    tag = "sign_in",
     request_body = PasskeyVerification,
     responses((status = OK, body = Session)),
 )]

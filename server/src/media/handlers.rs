@@ -1,0 +1,100 @@
+//! Listing and deleting media.
+
+use actix_web::{HttpResponse, delete, get, web};
+use chrono::{DateTime, Utc};
+use serde::{Deserialize, Serialize};
+use utoipa::{IntoParams, ToSchema};
+use uuid::Uuid;
+use validator::Validate;
+
+use super::model::MediaItem;
+use super::queries::{self, SortKey};
+use super::{MediaService, errors};
+use crate::accounts::{CurrentUser, OptionalUser};
+use crate::error::{ApiError, ApiResult};
+use crate::extract::ValidQuery;
+use crate::pagination::{decode_cursor, encode_cursor};
+use crate::shelters::errors::shelter_not_found;
+
+const DEFAULT_PAGE_SIZE: u8 = 30;
+
+#[derive(Deserialize, Validate, IntoParams)]
+#[into_params(parameter_in = Query)]
+pub struct MediaPageQuery {
+    cursor: Option<String>,
+    #[validate(range(min = 1, max = 100))]
+    #[param(minimum = 1, maximum = 100, default = 30)]
+    limit: Option<u8>,
+}
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct MediaPage {
+    items: Vec<MediaItem>,
+    #[schema(required)]
+    next_cursor: Option<String>,
+}
+
+/// List the media of a shelter, newest first.
+#[utoipa::path(
+    tag = "media",
+    params(MediaPageQuery),
+    security((), ("session" = [])),
+    responses((status = OK, body = MediaPage)),
+)]
+#[get("/shelters/{id}/media")]
+pub async fn list_shelter_media(
+    id: web::Path<Uuid>,
+    ValidQuery(query): ValidQuery<MediaPageQuery>,
+    OptionalUser(viewer): OptionalUser,
+    service: web::Data<MediaService>,
+) -> ApiResult<web::Json<MediaPage>> {
+    let before = query.cursor.as_deref().map(parse_cursor).transpose()?;
+    if !queries::is_shelter_visible(&service.pool, *id, viewer.as_ref()).await? {
+        return Err(shelter_not_found());
+    }
+    let page_size = usize::from(query.limit.unwrap_or(DEFAULT_PAGE_SIZE));
+    let viewer_id = viewer.map(|user| user.id);
+    let keys = queries::list_sort_keys(&service.pool, *id, viewer_id, before, page_size as i64 + 1)
+        .await?;
+    let next_cursor = (keys.len() > page_size).then(|| encode_cursor(&keys[page_size - 1]));
+    let ids: Vec<Uuid> = keys.iter().take(page_size).map(|(_, id)| *id).collect();
+    Ok(web::Json(MediaPage {
+        items: service.find_media_by_ids(&ids).await?,
+        next_cursor,
+    }))
+}
+
+fn parse_cursor(cursor: &str) -> ApiResult<(DateTime<Utc>, Uuid)> {
+    let (microseconds, id): SortKey = decode_cursor(cursor)?;
+    let created_at = DateTime::from_timestamp_micros(microseconds)
+        .filter(|time| *time >= DateTime::UNIX_EPOCH)
+        .ok_or_else(|| {
+            ApiError::invalid_field("cursor", "the time in the cursor is out of range")
+        })?;
+    Ok((created_at, id))
+}
+
+/// Delete a media item, as its uploader or as a moderator.
+#[utoipa::path(tag = "media", security(("session" = [])), responses((status = NO_CONTENT)))]
+#[delete("/media/{id}")]
+pub async fn delete_media(
+    id: web::Path<Uuid>,
+    user: CurrentUser,
+    service: web::Data<MediaService>,
+) -> ApiResult<HttpResponse> {
+    let row = queries::find_row(&service.pool, *id)
+        .await?
+        .ok_or_else(errors::media_not_found)?;
+    if row.owner_id != user.id && !user.is_moderator() {
+        let is_visible =
+            queries::is_shelter_visible(&service.pool, row.shelter_id, Some(&user)).await?;
+        return Err(if is_visible {
+            ApiError::forbidden("only the uploader or a moderator can delete a media item")
+        } else {
+            errors::media_not_found()
+        });
+    }
+    queries::delete_row(&service.pool, row.id).await?;
+    Ok(HttpResponse::NoContent().finish())
+}
