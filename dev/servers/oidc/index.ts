@@ -21,8 +21,15 @@ export interface OidcStandIn {
 }
 
 function sendJson(response: ServerResponse, status: number, body: unknown): void {
-  response.writeHead(status, { 'content-type': 'application/json', 'access-control-allow-origin': '*' });
+  response.writeHead(status, {
+    'content-type': 'application/json',
+    'access-control-allow-origin': '*',
+  });
   response.end(JSON.stringify(body));
+}
+
+function sendHtml(response: ServerResponse, html: string): void {
+  response.writeHead(200, { 'content-type': 'text/html; charset=utf-8' }).end(html);
 }
 
 /**
@@ -42,13 +49,16 @@ export async function startOidcIssuer({ port = 0 }: { port?: number } = {}): Pro
   await once(server.listen(port, '127.0.0.1'), 'listening');
   const url = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
 
-  function redirectWithCode(query: URLSearchParams, form: URLSearchParams, response: ServerResponse): void {
-    const location = new URL(query.get('redirect_uri') ?? '');
+  function sendCode(query: URLSearchParams, form: URLSearchParams, response: ServerResponse): void {
     const code = codes.issueCode({
       displayName: form.get('displayName') ?? '',
       nonce: query.get('nonce') ?? '',
       codeChallenge: query.get('code_challenge') ?? '',
     });
+    if (query.get('response_mode') === 'web_message') {
+      return sendHtml(response, `<script>opener.postMessage({ code: '${code}' }, '*')</script>`);
+    }
+    const location = new URL(query.get('redirect_uri') ?? '');
     location.searchParams.set('code', code);
     location.searchParams.set('state', query.get('state') ?? '');
     response.writeHead(303, { location: location.href }).end();
@@ -59,14 +69,22 @@ export async function startOidcIssuer({ port = 0 }: { port?: number } = {}): Pro
     if (!grant) {
       return sendJson(response, 400, { error: 'invalid_grant' });
     }
-    const idToken = await new SignJWT({ ...getIdentityClaims(grant.displayName), nonce: grant.nonce })
+    const idToken = await new SignJWT({
+      ...getIdentityClaims(grant.displayName),
+      nonce: grant.nonce,
+    })
       .setProtectedHeader(keyHeader)
       .setIssuer(url)
       .setAudience(CLIENT_ID)
       .setIssuedAt()
       .setExpirationTime('5m')
       .sign(privateKey);
-    sendJson(response, 200, { token_type: 'Bearer', access_token: randomUUID(), expires_in: 300, id_token: idToken });
+    sendJson(response, 200, {
+      token_type: 'Bearer',
+      access_token: randomUUID(),
+      expires_in: 300,
+      id_token: idToken,
+    });
   }
 
   async function handleRequest(request: IncomingMessage, response: ServerResponse): Promise<void> {
@@ -85,12 +103,13 @@ export async function startOidcIssuer({ port = 0 }: { port?: number } = {}): Pro
           code_challenge_methods_supported: ['S256'],
         });
       case 'GET /jwks':
-        return sendJson(response, 200, { keys: [{ ...(await exportJWK(publicKey)), ...keyHeader, use: 'sig' }] });
+        return sendJson(response, 200, {
+          keys: [{ ...(await exportJWK(publicKey)), ...keyHeader, use: 'sig' }],
+        });
       case 'GET /authorize':
-        response.writeHead(200, { 'content-type': 'text/html; charset=utf-8' }).end(SIGN_IN_PAGE);
-        return;
+        return sendHtml(response, SIGN_IN_PAGE);
       case 'POST /authorize':
-        return redirectWithCode(searchParams, form, response);
+        return sendCode(searchParams, form, response);
       case 'POST /token':
         return sendTokens(form, response);
       default:
@@ -101,7 +120,9 @@ export async function startOidcIssuer({ port = 0 }: { port?: number } = {}): Pro
   return {
     url,
     environment: {
-      OIDC_ISSUERS: JSON.stringify([{ id: ISSUER_ID, name: 'Test accounts', issuer: url, clientId: CLIENT_ID }]),
+      OIDC_ISSUERS: JSON.stringify([
+        { id: ISSUER_ID, name: 'Test accounts', issuer: url, clientId: CLIENT_ID },
+      ]),
       // Every sample and test account signs up from the loopback address.
       SIGN_UP_LIMIT_PER_HOUR: '100000',
     },

@@ -32,7 +32,11 @@ async function postForJson<Result>(url: string, init: RequestInit = {}): Promise
 }
 
 /** Runs the authorization code flow as a user who chooses `displayName` would. */
-async function requestIdToken(issuerUrl: string, displayName: string, nonce: string): Promise<string> {
+async function requestIdToken(
+  issuerUrl: string,
+  displayName: string,
+  nonce: string,
+): Promise<string> {
   const codeVerifier = randomUUID();
   const query = new URLSearchParams({
     client_id: CLIENT_ID,
@@ -53,7 +57,11 @@ async function requestIdToken(issuerUrl: string, displayName: string, nonce: str
 }
 
 /** Signs in through the server's ordinary federated endpoints. Each name is a distinct account. */
-export async function signInTestUser({ apiUrl, issuer, displayName }: SignInOptions): Promise<TestSession> {
+export async function signInTestUser({
+  apiUrl,
+  issuer,
+  displayName,
+}: SignInOptions): Promise<TestSession> {
   const { challengeId, nonce } = await postForJson<{ challengeId: string; nonce: string }>(
     `${apiUrl}/auth/federated/challenge`,
   );

@@ -19,5 +19,10 @@ export interface IdentityClaims {
 /** Derives stable claims from `displayName`, so that one name is always one account. */
 export function getIdentityClaims(displayName: string): IdentityClaims {
   const subject = encodeURIComponent(displayName.toLowerCase().replaceAll(' ', '-'));
-  return { sub: subject, name: displayName, email: `${subject}@nearhaven.test`, email_verified: true };
+  return {
+    sub: subject,
+    name: displayName,
+    email: `${subject}@nearhaven.test`,
+    email_verified: true,
+  };
 }

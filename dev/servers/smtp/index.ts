@@ -23,7 +23,10 @@ interface SmtpOptions {
 }
 
 /** Starts a loopback SMTP listener that keeps every message in memory and relays none. */
-export async function startSmtpServer({ port = 0, onMail }: SmtpOptions = {}): Promise<SmtpStandIn> {
+export async function startSmtpServer({
+  port = 0,
+  onMail,
+}: SmtpOptions = {}): Promise<SmtpStandIn> {
   const messages: ReceivedMail[] = [];
   const server = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],

@@ -1,5 +1,8 @@
 import type { AccountServices } from '../../groups/account';
+import { nativeOidc } from '../oidc';
+import { nativePasskeys } from '../passkeys';
+import { keychainStorage } from '../secureStorage';
 
 export function createNativeAccountServices(): AccountServices {
-  return {};
+  return { secureStorage: keychainStorage, passkeys: nativePasskeys, oidc: nativeOidc };
 }
