@@ -9,7 +9,7 @@ export const MAX_CURRENT_DISTANCE_METERS = 1_000;
 /** Its alerts stay listed much farther, because hiding a warning is the worse error. */
 const MAX_RELEVANT_DISTANCE_METERS = 25_000;
 
-/** The device position or a saved place. */
+/** The device position, a searched place or a saved place. */
 export interface WatchedLocation {
   id: string;
   /** Null for the device position. */

@@ -7,9 +7,11 @@ import type { RootState } from './rootReducer';
 import { selectAlertCache } from './slices/alertCacheSlice';
 import { selectIsOnline } from './slices/deviceSlice';
 import { selectDevicePosition } from './slices/locationSlice';
+import { selectLastSearchedPlace } from './slices/mapSlice';
 import { selectSavedPlaces } from './slices/savedPlacesSlice';
 
 export const DEVICE_LOCATION_ID = 'device';
+export const SEARCHED_LOCATION_ID = 'searched';
 
 /** Rounds to about 100 m, so that GPS noise causes no request and the server learns no more. */
 function roundDegrees(degrees: number): number {
@@ -44,10 +46,17 @@ export const selectWatchedPlaces = createSelector([selectSavedPlaces], places =>
   places.map(place => createWatchedLocation(place.id, place.label, place)),
 );
 
-/** The device position, if known, then the saved places. */
+/** The device position or, while it is unknown, the place that the map shows instead. */
+export const selectPrimaryLocation = createSelector(
+  [selectWatchedDeviceLocation, selectLastSearchedPlace],
+  (device, place) =>
+    device ?? (place && createWatchedLocation(SEARCHED_LOCATION_ID, place.label, place)),
+);
+
+/** The primary location, if there is one, then the saved places. */
 export const selectWatchedLocations = createSelector(
-  [selectWatchedDeviceLocation, selectWatchedPlaces],
-  (device, places) => (device ? [device, ...places] : places),
+  [selectPrimaryLocation, selectWatchedPlaces],
+  (primary, places) => (primary ? [primary, ...places] : places),
 );
 
 /** One check for each watched location, in the same order. `now` is in epoch milliseconds. */

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getAlertTopic } from '../../domain/alertAdvice';
-import { useDeviceAlertCheck } from '../../hooks/useAlertChecks';
+import { usePrimaryAlertCheck } from '../../hooks/useAlertChecks';
 import { useAlertText } from '../../hooks/useAlertText';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useNow } from '../../hooks/useNow';
@@ -49,14 +49,14 @@ function Banner({ icon, tone, title, subtitle, onPress }: BannerProps): ReactNod
   );
 }
 
-/** The map's banner: the most urgent alert at the device position, or the failure to check. */
+/** The map's banner: the most urgent alert at the primary location, or the failure to check. */
 export function AlertBanner(): ReactNode {
   const { t } = useTranslation('alerts');
   const navigation = useNavigation();
   const text = useAlertText();
   const now = useNow();
   const isOnline = useIsOnline();
-  const check = useDeviceAlertCheck();
+  const check = usePrimaryAlertCheck();
   const [alert, ...otherAlerts] = check?.alerts ?? [];
 
   if (alert) {

@@ -5,7 +5,9 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { AlertCheck } from '../../domain/alertCheck';
 import { MAX_SAVED_PLACE_COUNT } from '../../domain/savedPlace';
-import { DEVICE_LOCATION_ID } from '../../store/alertSelectors';
+import { DEVICE_LOCATION_ID, SEARCHED_LOCATION_ID } from '../../store/alertSelectors';
+import { useAppSelector } from '../../store/hooks';
+import { selectSavedPlaces } from '../../store/slices/savedPlacesSlice';
 import { spacing } from '../../theme';
 import { Chip, type IconName } from '../common';
 
@@ -19,7 +21,8 @@ interface LocationChipsProps {
 export function LocationChips({ checks, selectedId, onSelect }: LocationChipsProps): ReactNode {
   const { t } = useTranslation('alerts');
   const navigation = useNavigation();
-  const placeIds = checks.map(check => check.location.id).filter(id => id !== DEVICE_LOCATION_ID);
+  const places = useAppSelector(selectSavedPlaces);
+  const hasSearchedPlace = checks.some(check => check.location.id === SEARCHED_LOCATION_ID);
 
   function renderChip(locationId: string, icon: IconName): ReactNode {
     const check = checks.find(({ location }) => location.id === locationId);
@@ -46,9 +49,10 @@ export function LocationChips({ checks, selectedId, onSelect }: LocationChipsPro
     >
       <View role="radiogroup" aria-label={t('places')} style={styles.row}>
         {renderChip(DEVICE_LOCATION_ID, 'crosshairs-gps')}
-        {placeIds.map(placeId => renderChip(placeId, 'map-marker-outline'))}
+        {hasSearchedPlace && renderChip(SEARCHED_LOCATION_ID, 'magnify')}
+        {places.map(place => renderChip(place.id, 'map-marker-outline'))}
       </View>
-      {placeIds.length < MAX_SAVED_PLACE_COUNT && (
+      {places.length < MAX_SAVED_PLACE_COUNT && (
         <Chip label={t('addPlace')} icon="plus" onPress={() => navigation.navigate('SavedPlace')} />
       )}
     </ScrollView>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSystemLinks } from '../../hooks/useSystemLinks';
-import { selectWatchedLocations } from '../../store/alertSelectors';
+import { selectWatchedDeviceLocation, selectWatchedPlaces } from '../../store/alertSelectors';
 import { useAppSelector } from '../../store/hooks';
 import {
   selectAreNotificationsOn,
@@ -18,7 +18,10 @@ export function NotificationProblemNotice(): ReactNode {
   const areNotificationsOn = useAppSelector(selectAreNotificationsOn);
   const isPermissionDenied = useAppSelector(selectIsNotificationPermissionDenied);
   const registrationStatus = useAppSelector(selectRegistrationStatus);
-  const locations = useAppSelector(selectWatchedLocations);
+  const locations = [
+    useAppSelector(selectWatchedDeviceLocation),
+    ...useAppSelector(selectWatchedPlaces),
+  ];
 
   if (isPermissionDenied) {
     return (
@@ -35,7 +38,7 @@ export function NotificationProblemNotice(): ReactNode {
       <Notice tone="warning" icon="bell-alert-outline" message={t('notifications.syncFailed')} />
     );
   }
-  if (areNotificationsOn && !locations.some(location => location.isCovered)) {
+  if (areNotificationsOn && !locations.some(location => location?.isCovered)) {
     return <Notice tone="warning" message={t('notifications.nothingToWatch')} />;
   }
   return null;

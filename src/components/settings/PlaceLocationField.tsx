@@ -12,6 +12,7 @@ import { useAppStore } from '../../store/hooks';
 import { selectDevicePosition } from '../../store/slices/locationSlice';
 import { createThemedStyles, radius, useTheme } from '../../theme';
 import { Button, Icon, Notice, Section, Text } from '../common';
+import { PlaceSearch } from '../maps/PlaceSearch';
 
 const MAP_SPAN_DEGREES = 0.04;
 
@@ -90,6 +91,7 @@ export function PlaceLocationField({
 
   return (
     <Section title={t('places.where')}>
+      <PlaceSearch onSelect={({ lat, lon, label }) => onChange({ lat, lon, description: label })} />
       <Button
         label={t('places.useCurrent')}
         icon="crosshairs-gps"

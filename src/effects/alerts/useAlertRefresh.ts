@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 
 import { ALERT_REFRESH_INTERVAL_MS } from '../../domain/alertCheck';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { selectWatchedDeviceLocation, selectWatchedPlaces } from '../../store/alertSelectors';
+import { selectPrimaryLocation, selectWatchedPlaces } from '../../store/alertSelectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { refreshAlerts, refreshLocationAlerts } from '../../store/refreshAlerts';
 import { selectIsForeground } from '../../store/slices/deviceSlice';
@@ -12,14 +12,14 @@ export function useAlertRefresh(): void {
   const dispatch = useAppDispatch();
   const isOnline = useIsOnline();
   const isActive = useAppSelector(selectIsForeground) && isOnline;
-  const deviceLocation = useAppSelector(selectWatchedDeviceLocation);
+  const primaryLocation = useAppSelector(selectPrimaryLocation);
   const places = useAppSelector(selectWatchedPlaces);
 
   useEffect(() => {
-    if (isActive && deviceLocation) {
-      void dispatch(refreshLocationAlerts(deviceLocation));
+    if (isActive && primaryLocation) {
+      void dispatch(refreshLocationAlerts(primaryLocation));
     }
-  }, [deviceLocation, dispatch, isActive]);
+  }, [dispatch, isActive, primaryLocation]);
 
   useEffect(() => {
     if (isActive) {

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Alert } from '../../api/generated/api';
 import { AlertAreaMap } from '../../components/alerts/AlertAreaMap';
 import { AlertHero } from '../../components/alerts/AlertHero';
+import { AlertShelters } from '../../components/alerts/AlertShelters';
 import { AlertSteps } from '../../components/alerts/AlertSteps';
 import { AlertTipsLink } from '../../components/alerts/AlertTipsLink';
 import { OfficialMessage } from '../../components/alerts/OfficialMessage';
@@ -113,6 +114,7 @@ function LoadedAlert({ alert, detail }: { alert: Alert; detail: AlertDetailState
           )}
           <AlertAreaMap alert={alert} />
           <OfficialMessage alert={alert} />
+          {!hasEnded && <AlertShelters alert={alert} />}
           <AlertTipsLink alert={alert} />
         </View>
       </ScrollView>

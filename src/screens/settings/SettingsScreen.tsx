@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AccountSection } from '../../components/account/AccountSection';
 import { Card, ListRow, Screen, Section, Text } from '../../components/common';
 import { DisplaySection } from '../../components/settings/DisplaySection';
 import { NotificationsSection } from '../../components/settings/NotificationsSection';
@@ -15,6 +16,7 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>): Reac
       <NotificationsSection />
       <SavedPlacesSection />
       <DisplaySection />
+      <AccountSection />
       <Section title={t('about.title')}>
         <Card isList>
           <ListRow
