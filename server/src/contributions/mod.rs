@@ -1,9 +1,38 @@
+//! Shelter submissions, My Contributions and blocks, and the rules that all contributions share.
+
+mod author;
+mod blocks;
 mod config;
+pub mod errors;
+mod locked_shelter;
+mod own;
+mod page;
+mod quota;
+mod shelters;
+pub mod text;
 
+use utoipa_actix_web::service_config::ServiceConfig;
+
+pub use author::Author;
 pub use config::ContributionsConfig;
+pub use locked_shelter::{
+    LockedShelter, ensure_shelter_visible, increment_review_version, lock_public_shelter,
+    lock_shelter, lock_visible_shelter,
+};
+pub use page::{PageQuery, SortKey, take_next_cursor};
+pub use quota::{QuotaKind, consume_quota};
+pub use shelters::{NearbyShelter, find_nearby_shelters};
 
-pub fn register_routes(_routes: &mut utoipa_actix_web::service_config::ServiceConfig) {}
+use crate::context::Context;
 
-pub fn start_jobs(_context: &crate::context::Context) -> anyhow::Result<()> {
+pub fn register_routes(routes: &mut ServiceConfig) {
+    routes
+        .configure(shelters::register_routes)
+        .configure(own::register_routes)
+        .configure(blocks::register_routes);
+}
+
+pub fn start_jobs(context: &Context) -> anyhow::Result<()> {
+    crate::operating_status::start_arrival_purge(context);
     Ok(())
 }

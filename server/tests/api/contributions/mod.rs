@@ -1,1 +1,5 @@
-
+mod blocks;
+mod edit;
+mod own;
+pub mod scenario;
+mod submit;

@@ -1,1 +1,4 @@
-
+mod content;
+mod decisions;
+mod merge;
+mod queue;

@@ -1,1 +1,3 @@
-
+mod arrivals;
+mod bulk_close;
+mod status;

@@ -1,1 +1,2 @@
-
+mod auto_hide;
+mod own_reports;
