@@ -1,1 +1,6 @@
-
+pub mod fixtures;
+mod lifecycle;
+mod matching;
+mod outages;
+mod real_data;
+pub mod scenario;
