@@ -3,8 +3,8 @@ import { writeFile } from 'node:fs/promises';
 import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
 
 import type { BaseMapMode } from '../../dev/preview/options';
-import type { Stack } from '../../dev/stack';
-import { startTemporaryStack, type Dataset } from '../../dev/stack/temporaryStack';
+import { startStack, type Stack } from '../../dev/stack';
+import { copyInstallation, deleteInstallation, type Dataset } from '../../dev/stack/temporaryStack';
 import { Device } from './device';
 import { getTestRun } from './testRun';
 
@@ -29,23 +29,42 @@ interface InternalFixtures {
   attachDevice: (page: Page) => Device;
 }
 
-export const test = base.extend<TestOptions & Fixtures & InternalFixtures>({
+interface WorkerFixtures {
+  /** DROP DATABASE waits seconds for a checkpoint, so it runs while the next test does. */
+  pendingDeletions: Promise<void>[];
+}
+
+export const test = base.extend<TestOptions & Fixtures & InternalFixtures, WorkerFixtures>({
   dataset: ['sample', { option: true }],
   baseMap: ['blank', { option: true }],
   serverEnvironment: [{}, { option: true }],
 
-  stack: async ({ dataset, serverEnvironment }, provide, testInfo) => {
+  pendingDeletions: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
+    async ({}, provide) => {
+      const deletions: Promise<void>[] = [];
+      await provide(deletions);
+      await Promise.all(deletions);
+    },
+    { scope: 'worker', timeout: 120_000 },
+  ],
+
+  stack: async ({ dataset, serverEnvironment, pendingDeletions }, provide, testInfo) => {
     const { templates, previewUrl } = getTestRun();
     testInfo.skip(!templates[dataset], 'requires REAL_DATA_DIRECTORY');
     let serverLog = '';
-    const stack = await startTemporaryStack({
-      template: templates[dataset],
-      previewUrl,
-      environment: serverEnvironment,
-      onServerOutput: text => (serverLog += text),
-    });
-    await provide(stack);
-    await stack.stop();
+    const installation = await copyInstallation(templates[dataset]!);
+    try {
+      const stack = await startStack(installation, {
+        previewUrl,
+        environment: serverEnvironment,
+        onServerOutput: text => (serverLog += text),
+      });
+      await provide(stack);
+      await stack.stop();
+    } finally {
+      pendingDeletions.push(deleteInstallation(installation));
+    }
     if (testInfo.status !== testInfo.expectedStatus) {
       await writeFile(testInfo.outputPath('server.log'), serverLog);
     }
