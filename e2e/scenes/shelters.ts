@@ -1,0 +1,97 @@
+import { expect } from '../support/fixtures';
+import type { Scene } from '../support/scenes';
+import { getShelterLink, getShelterRow, searchPlace, waitForCachedShelter } from '../support/shelters';
+
+const OPEN_SHELTER = 'Bayview Community Center';
+const LONGEST_NAME = 'North Sample Bay Regional Vocational and Technical Education Campus, Building C';
+
+export const scenes: Scene[] = [
+  {
+    name: 'map',
+    async run({ page, device, capture }) {
+      await device.launch();
+      await expect(getShelterRow(page, OPEN_SHELTER)).toBeVisible();
+      await capture('map');
+      await searchPlace(page, 'bay');
+      await expect(page.getByRole('button', { name: /^Bay St/ }).first()).toBeVisible();
+      await capture('search');
+      await page.getByRole('button', { name: 'Clear search' }).click();
+      await waitForCachedShelter(page, OPEN_SHELTER);
+      await device.setOffline(true);
+      await device.restart();
+      await expect(getShelterRow(page, OPEN_SHELTER)).toBeVisible();
+      await capture('offline');
+    },
+  },
+  {
+    name: 'sheets',
+    options: { baseMap: 'blank' },
+    async run({ page, device, capture }) {
+      await device.launch();
+      await page.getByRole('button', { name: 'Map style' }).click();
+      await capture('map-style');
+      await page.getByRole('button', { name: 'Close', exact: true }).click();
+      await page.getByRole('button', { name: 'Filters' }).click();
+      await page.getByRole('dialog').getByRole('checkbox', { name: 'Wheelchair' }).click();
+      await capture('filters');
+      await page.getByRole('checkbox', { name: 'Include unconfirmed' }).click();
+      await page.getByRole('button', { name: 'Show shelters' }).click();
+      await page.getByRole('button', { name: /^Nearest shelters/ }).click();
+      await expect(page.getByRole('button', { name: /^Nearest shelters/, expanded: true })).toBeVisible();
+      await capture('list-expanded');
+    },
+  },
+  {
+    name: 'list states',
+    async run({ page, device, capture }) {
+      await device.launch({ position: null });
+      await expect(page.getByText('Enable location or search a place.')).toBeVisible();
+      await capture('location-denied');
+      await device.launch({ position: { lat: 31.2, lon: -88.74 } });
+      await expect(page.getByText('Nearest shelters are far away.')).toBeVisible();
+      await capture('far-away');
+    },
+  },
+  {
+    name: 'failures',
+    options: { dataset: 'empty', baseMap: 'blank' },
+    async run({ page, device, stack, capture }) {
+      const sheltersUrl = `${stack.apiUrl}/shelters**`;
+      await page.route(sheltersUrl, route => route.abort());
+      await device.launch();
+      await expect(page.getByText("Couldn't load shelters.")).toBeVisible();
+      await capture('request-failed');
+      await page.route(sheltersUrl, () => {});
+      await device.restart();
+      await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+      await capture('loading');
+      await page.unroute(sheltersUrl);
+      await device.restart();
+      await expect(page.getByText('No shelters nearby yet – add one.')).toBeVisible();
+      await capture('empty');
+      await device.openDeepLink('nearhaven://shelters/00000000-0000-4000-8000-000000000000');
+      await expect(page.getByText('This shelter is no longer listed.')).toBeVisible();
+      await capture('detail-not-found');
+    },
+  },
+  {
+    name: 'detail',
+    async run({ page, device, stack, capture }) {
+      await stack.query(
+        `UPDATE shelters SET disputed = true, flood_prone = true, operating_status = 'open',
+           operating_status_confirmed_at = now() - interval '30 hours' WHERE name = $1`,
+        [LONGEST_NAME],
+      );
+      await device.launch({ initialUrl: await getShelterLink(stack, OPEN_SHELTER) });
+      await expect(page.getByRole('heading', { name: OPEN_SHELTER })).toBeVisible();
+      await capture('detail');
+      await page.getByRole('heading', { name: 'Hazards covered' }).evaluate(heading => heading.scrollIntoView());
+      await capture('detail-middle');
+      await page.getByText(/^Last updated/).scrollIntoViewIfNeeded();
+      await capture('detail-end');
+      await device.launch({ initialUrl: await getShelterLink(stack, LONGEST_NAME) });
+      await expect(page.getByRole('heading', { name: LONGEST_NAME })).toBeVisible();
+      await capture('detail-warnings');
+    },
+  },
+];
