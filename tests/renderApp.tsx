@@ -1,13 +1,22 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { render } from '@testing-library/react-native';
+import { cleanup, render } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
+import { baseApi } from '../src/api/baseApi';
 import { AppProviders } from '../src/AppProviders';
 import { DeviceEffects } from '../src/effects/DeviceEffects';
 import { RootNavigator } from '../src/navigation/RootNavigator';
 import { createAppStore } from '../src/store/createAppStore';
 import { createFakeServices } from './fakes';
 import { installFakeServer } from './fakes/server';
+
+const stores = [];
+
+// Cancels the cache timers of RTK Query, which would keep the test process alive.
+afterEach(async () => {
+  await cleanup();
+  stores.splice(0).forEach(store => store.dispatch(baseApi.util.resetApiState()));
+});
 
 export function waitForRehydration(persistor) {
   return new Promise<void>(resolve => {
@@ -24,6 +33,7 @@ export async function createTestStore({
   const services = createFakeServices(overrides);
   const server = installFakeServer(routes);
   const { store, persistor } = createAppStore(services);
+  stores.push(store);
   await waitForRehydration(persistor);
   actions.forEach(action => store.dispatch(action));
   return { services, server, store, persistor };

@@ -1,9 +1,15 @@
 import { expect } from '../support/fixtures';
 import type { Scene } from '../support/scenes';
-import { getShelterLink, getShelterRow, searchPlace, waitForCachedShelter } from '../support/shelters';
+import {
+  getShelterLink,
+  getShelterRow,
+  searchPlace,
+  waitForCachedShelter,
+} from '../support/shelters';
 
 const OPEN_SHELTER = 'Bayview Community Center';
-const LONGEST_NAME = 'North Sample Bay Regional Vocational and Technical Education Campus, Building C';
+const LONGEST_NAME =
+  'North Sample Bay Regional Vocational and Technical Education Campus, Building C';
 
 export const scenes: Scene[] = [
   {
@@ -12,8 +18,8 @@ export const scenes: Scene[] = [
       await device.launch();
       await expect(getShelterRow(page, OPEN_SHELTER)).toBeVisible();
       await capture('map');
-      await searchPlace(page, 'bay');
-      await expect(page.getByRole('button', { name: /^Bay St/ }).first()).toBeVisible();
+      await searchPlace(page, 'harbor');
+      await expect(page.getByRole('button', { name: /^Harbor Chapel Hall/ }).first()).toBeVisible();
       await capture('search');
       await page.getByRole('button', { name: 'Clear search' }).click();
       await waitForCachedShelter(page, OPEN_SHELTER);
@@ -37,7 +43,9 @@ export const scenes: Scene[] = [
       await page.getByRole('checkbox', { name: 'Include unconfirmed' }).click();
       await page.getByRole('button', { name: 'Show shelters' }).click();
       await page.getByRole('button', { name: /^Nearest shelters/ }).click();
-      await expect(page.getByRole('button', { name: /^Nearest shelters/, expanded: true })).toBeVisible();
+      await expect(
+        page.getByRole('button', { name: /^Nearest shelters/, expanded: true }),
+      ).toBeVisible();
       await capture('list-expanded');
     },
   },
@@ -85,7 +93,9 @@ export const scenes: Scene[] = [
       await device.launch({ initialUrl: await getShelterLink(stack, OPEN_SHELTER) });
       await expect(page.getByRole('heading', { name: OPEN_SHELTER })).toBeVisible();
       await capture('detail');
-      await page.getByRole('heading', { name: 'Hazards covered' }).evaluate(heading => heading.scrollIntoView());
+      await page
+        .getByRole('heading', { name: 'Hazards covered' })
+        .evaluate(heading => heading.scrollIntoView());
       await capture('detail-middle');
       await page.getByText(/^Last updated/).scrollIntoViewIfNeeded();
       await capture('detail-end');

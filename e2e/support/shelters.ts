@@ -15,14 +15,23 @@ export async function searchPlace(page: Page, query: string): Promise<void> {
 }
 
 export async function getShelterLink(stack: Fixtures['stack'], name: string): Promise<string> {
-  const [shelter] = await stack.query<{ id: string }>('SELECT id FROM shelters WHERE name = $1', [name]);
+  const [shelter] = await stack.query<{ id: string }>('SELECT id FROM shelters WHERE name = $1', [
+    name,
+  ]);
   return `nearhaven://shelters/${shelter?.id}`;
 }
 
 /** Waits until the offline cache on the device does, or does not, contain `name`. */
-export async function waitForCachedShelter(page: Page, name: string, isCached = true): Promise<void> {
+export async function waitForCachedShelter(
+  page: Page,
+  name: string,
+  isCached = true,
+): Promise<void> {
   await page.waitForFunction(
-    expected => Object.entries(localStorage).some(([key, value]) => key.includes('shelterCache:chunk') && value.includes(expected.name)) === expected.isCached,
+    expected =>
+      Object.entries(localStorage).some(
+        ([key, value]) => key.includes('shelterCache:chunk') && value.includes(expected.name),
+      ) === expected.isCached,
     { name, isCached },
   );
 }

@@ -7,7 +7,7 @@ import { createSlicePersister, storageWriteFailed } from './persistence';
 import { createRootReducer, type RootState } from './rootReducer';
 
 export function createAppStore(services: Services) {
-  const persistSlice = createSlicePersister(services.storage, () => {
+  const persistSlice = createSlicePersister(services, () => {
     store.dispatch(storageWriteFailed());
   });
   const store = configureStore({

@@ -55,7 +55,7 @@ test('an invalid field resets only that field', async () => {
 test('an older version is migrated before it is validated', async () => {
   const storage = createFakeStorage({ 'persist:notes': encodeEntry({ note: 'water' }, 1) });
   const slice = createSlice({ name: 'notes', initialState: { notes: [] }, reducers: {} });
-  const reducer = createSlicePersister(storage, jest.fn())(slice, {
+  const reducer = createSlicePersister({ storage }, jest.fn())(slice, {
     version: 2,
     migrations: { 2: ({ note, _persist }) => ({ notes: [note], _persist }) },
     schema: z.object({ notes: z.array(z.string()) }),
@@ -70,6 +70,7 @@ test('an older version is migrated before it is validated', async () => {
 test('an entry that could not be read is not overwritten', async () => {
   const entry = encodeEntry({ themeMode: 'dark' });
   const storage = createFakeStorage({ 'persist:preferences': entry });
+  jest.spyOn(console, 'error').mockImplementation(() => {});
   storage.getItem.mockRejectedValue(new Error('database is locked'));
 
   const { persistor } = await createTestStore({ services: { storage } });

@@ -7,6 +7,7 @@ import {
 } from 'redux-persist';
 import type { z } from 'zod';
 
+import type { Services } from '../services';
 import type { KeyValueStorage } from '../services/keyValueStorage';
 
 /** Dispatched when a write fails, typically because the device storage is full. */
@@ -16,6 +17,8 @@ export interface PersistOptions<State> {
   /** Increase it, and add a migration under the new number, when a stored field changes shape. */
   version: number;
   migrations?: MigrationManifest;
+  /** Stores the slice in the keychain. */
+  isSecret?: boolean;
   /** The fields to store. An invalid stored field takes its initial value; the others are kept. */
   schema: z.ZodObject & z.ZodType<Partial<State>>;
 }
@@ -52,19 +55,19 @@ function protectUnreadEntry(storage: KeyValueStorage): KeyValueStorage {
 }
 
 export function createSlicePersister(
-  storage: KeyValueStorage,
+  { storage, secureStorage }: Pick<Services, 'storage' | 'secureStorage'>,
   onWriteError: () => void,
 ): PersistSlice {
   return <State extends object>(
     slice: { name: string; reducer: Reducer<State> },
-    { version, migrations = {}, schema }: PersistOptions<State>,
+    { version, migrations = {}, isSecret = false, schema }: PersistOptions<State>,
   ) => {
     const migrate = createMigrate(migrations);
     const reducer = persistReducer(
       {
         key: slice.name,
         version,
-        storage: protectUnreadEntry(storage),
+        storage: protectUnreadEntry(isSecret ? secureStorage : storage),
         whitelist: Object.keys(schema.shape),
         // After a timeout, redux-persist would overwrite a slow entry with the initial state.
         timeout: 0,

@@ -55,6 +55,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.infoTint,
   },
   floating: {
+    borderWidth: 1,
+    borderColor: colors.border,
     borderRadius: radius.pill,
     backgroundColor: colors.surface,
     boxShadow: shadows.floating,

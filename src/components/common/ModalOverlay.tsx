@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -24,6 +25,8 @@ export function ModalOverlay({
   children,
 }: ModalOverlayProps): ReactNode {
   const { colors } = useTheme();
+  // A modal would cover a screen that opens above its own, such as Sign In.
+  const isFocused = useIsFocused();
   const isMotionReduced = useReducedMotion();
   const paddingTop = useSafeAreaInsets().top + useBannerHeight() + spacing.lg;
 
@@ -32,6 +35,7 @@ export function ModalOverlay({
   return (
     <Modal
       aria-label={label}
+      visible={isFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

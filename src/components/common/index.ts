@@ -2,6 +2,7 @@ export type { IconName } from '../../theme/icons';
 export * from './BottomActionBar';
 export * from './Button';
 export * from './Card';
+export * from './CheckboxRow';
 export * from './Chip';
 export * from './ConfirmDialog';
 export * from './CountBadge';

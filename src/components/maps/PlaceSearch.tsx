@@ -105,7 +105,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingRight: spacing.xs,
     borderRadius: radius.pill,
   },
-  floating: { backgroundColor: colors.surface, boxShadow: shadows.floating },
+  floating: {
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+    boxShadow: shadows.floating,
+  },
   outlined: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.borderStrong },
   input: {
     flex: 1,

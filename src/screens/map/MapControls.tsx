@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
 import { Chip, IconButton } from '../../components/common';
 import { getDistanceMeters } from '../../domain/coordinates';
@@ -10,8 +9,6 @@ import type { ListOrigin } from '../../hooks/useListOrigin';
 import { sizes, spacing } from '../../theme';
 import { MapStyleSheet } from './MapStyleSheet';
 import type { MapCamera } from './useMapCamera';
-
-const CONTROLS_HEIGHT = 2 * sizes.touchTarget + spacing.sm + spacing.md;
 
 /** How far the centre must be from the origin, as a fraction of the map's width. */
 const SEARCH_AREA_THRESHOLD = 0.2;
@@ -29,9 +26,8 @@ function isAwayFromOrigin({ region, isFollowing }: MapCamera, origin: ListOrigin
 }
 
 interface MapControlsProps {
-  /** The controls move with the sheet's top edge until they reach `minTop`. */
-  sheetTop: SharedValue<number>;
-  minTop: number;
+  /** The height of the sheet that the controls sit above. */
+  bottom: number;
   camera: MapCamera;
   origin: ListOrigin | null;
   onSearchArea: () => void;
@@ -39,8 +35,7 @@ interface MapControlsProps {
 }
 
 export function MapControls({
-  sheetTop,
-  minTop,
+  bottom,
   camera,
   origin,
   onSearchArea,
@@ -50,12 +45,9 @@ export function MapControls({
   const { position } = useDeviceLocation();
   const [isStyleSheetOpen, setIsStyleSheetOpen] = useState(false);
   const isOnDevice = camera.isFollowing && origin?.kind === 'device';
-  const positionStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: Math.max(minTop, sheetTop.value - CONTROLS_HEIGHT) }],
-  }));
 
   return (
-    <Animated.View style={[styles.controls, positionStyle]}>
+    <View style={[styles.controls, { bottom: bottom + spacing.md }]}>
       <View style={styles.searchArea}>
         {isAwayFromOrigin(camera, origin) && (
           <Chip label={t('map.searchArea')} icon="magnify" isFloating onPress={onSearchArea} />
@@ -77,14 +69,13 @@ export function MapControls({
         />
       </View>
       <MapStyleSheet isVisible={isStyleSheetOpen} onClose={() => setIsStyleSheetOpen(false)} />
-    </Animated.View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   controls: {
     position: 'absolute',
-    top: 0,
     left: spacing.lg + sizes.touchTarget,
     right: spacing.lg,
     flexDirection: 'row',
@@ -94,7 +85,6 @@ const styles = StyleSheet.create({
   searchArea: {
     flex: 1,
     alignItems: 'center',
-    paddingBottom: spacing.md,
     pointerEvents: 'box-none',
   },
   buttons: { gap: spacing.sm, pointerEvents: 'box-none' },

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSharedValue } from 'react-native-reanimated';
 
+import { AlertBanner } from '../../components/alerts/AlertBanner';
 import { useDeviceLocation } from '../../hooks/useDeviceLocation';
 import { useListOrigin } from '../../hooks/useListOrigin';
 import { useNearestShelters } from '../../hooks/useNearestShelters';
@@ -15,6 +15,7 @@ import {
   searchCleared,
   selectShelterFilter,
 } from '../../store/slices/mapSlice';
+import { spacing } from '../../theme';
 import { MapControls } from './MapControls';
 import { MapSearchBar } from './MapSearchBar';
 import { NearestList } from './NearestList';
@@ -30,11 +31,11 @@ export function MapScreen({ navigation }: TabScreenProps<'Map'>): ReactNode {
   const origin = useListOrigin();
   const filter = useAppSelector(selectShelterFilter);
   const nearest = useNearestShelters(origin, filter);
-  useRetryToast(nearest.error, nearest.refetch);
+  // An empty list shows the failure and its own Retry button.
+  useRetryToast(nearest.list?.entries.length ? nearest.error : undefined, nearest.refetch);
 
   const [sheetIndex, setSheetIndex] = useState(1);
   const layout = useMapLayout(sheetIndex);
-  const sheetTop = useSharedValue(layout.height - layout.mapPadding.bottom);
   const camera = useMapCamera(
     origin,
     nearest.list?.entries ?? [],
@@ -74,11 +75,13 @@ export function MapScreen({ navigation }: TabScreenProps<'Map'>): ReactNode {
         style={[styles.overlay, { top: layout.overlayTop }]}
         onLayout={layout.handleOverlayLayout}
       >
+        <View style={styles.banner}>
+          <AlertBanner />
+        </View>
         <QuickFilters />
       </View>
       <MapControls
-        sheetTop={sheetTop}
-        minTop={layout.mapPadding.top}
+        bottom={layout.mapPadding.bottom}
         camera={camera}
         origin={origin}
         onSearchArea={() => dispatch(areaSearched(camera.region))}
@@ -90,7 +93,6 @@ export function MapScreen({ navigation }: TabScreenProps<'Map'>): ReactNode {
         snapPoints={layout.snapPoints}
         index={sheetIndex}
         onIndexChange={setSheetIndex}
-        sheetTop={sheetTop}
       >
         <NearestList origin={origin} nearest={nearest} />
       </NearestSheet>
@@ -101,4 +103,5 @@ export function MapScreen({ navigation }: TabScreenProps<'Map'>): ReactNode {
 const styles = StyleSheet.create({
   screen: { flex: 1, overflow: 'hidden' },
   overlay: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
+  banner: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, pointerEvents: 'box-none' },
 });

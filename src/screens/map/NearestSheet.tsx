@@ -4,7 +4,6 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import { useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
-import type { SharedValue } from 'react-native-reanimated';
 
 import type { ListOrigin } from '../../hooks/useListOrigin';
 import type { NearestList } from '../../hooks/useNearestShelters';
@@ -24,8 +23,6 @@ interface NearestSheetProps {
   snapPoints: number[];
   index: number;
   onIndexChange: (index: number) => void;
-  /** Receives the position of the sheet's top edge. */
-  sheetTop: SharedValue<number>;
   children: ReactNode;
 }
 
@@ -35,7 +32,6 @@ export function NearestSheet({
   snapPoints,
   index,
   onIndexChange,
-  sheetTop,
   children,
 }: NearestSheetProps): ReactNode {
   const styles = useStyles();
@@ -47,7 +43,6 @@ export function NearestSheet({
       ref={sheetRef}
       index={HALF_INDEX}
       snapPoints={snapPoints}
-      animatedPosition={sheetTop}
       animateOnMount={false}
       enableDynamicSizing={false}
       accessible={false}
@@ -81,5 +76,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
     boxShadow: shadows.floating,
     pointerEvents: 'none',
   },
-  content: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.xl },
+  content: {
+    gap: spacing.sm,
+    paddingTop: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.xl,
+  },
 }));

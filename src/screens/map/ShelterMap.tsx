@@ -5,6 +5,7 @@ import { Keyboard, StyleSheet } from 'react-native';
 import { showErrorToast } from '../../components/common';
 import type { Coordinates } from '../../domain/coordinates';
 import type { ShelterFilter } from '../../domain/shelterFilter';
+import { useAlertAreas } from '../../hooks/useAlertAreas';
 import { useDeviceLocation } from '../../hooks/useDeviceLocation';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useMapStyle } from '../../hooks/useMapStyle';
@@ -33,6 +34,7 @@ export function ShelterMap({
   const { MapView } = useServices();
   const { position } = useDeviceLocation();
   const mapStyle = useMapStyle();
+  const alertAreas = useAlertAreas();
   const isOnline = useIsOnline();
   const [loadAttempt, setLoadAttempt] = useState(0);
   const { mapRef, region, zoomTo, handleReady, handleRegionChange } = camera;
@@ -64,6 +66,7 @@ export function ShelterMap({
       mapStyle={mapStyle}
       padding={padding}
       markers={markers}
+      polygons={alertAreas}
       userPosition={position}
       onReady={handleReady}
       onRegionChange={handleRegionChange}

@@ -28,10 +28,10 @@ export function useMapLayout(sheetIndex: number): MapLayout {
   const [overlayHeight, setOverlayHeight] = useState<number>(sizes.touchTarget);
 
   const searchTop = insets.top + spacing.sm;
-  const overlayTop = searchTop + sizes.control + spacing.xs;
+  const overlayTop = searchTop + sizes.control + 2;
   const collapsedHeight = COLLAPSED_SHEET_HEIGHT * Math.min(1.5, windowSize.fontScale);
   const halfHeight = Math.round(height * HALF_SHEET_FRACTION);
-  const expandedHeight = height - overlayTop - spacing.xs;
+  const expandedHeight = height - overlayTop - spacing.sm;
   const top = overlayTop + overlayHeight;
   const bottom = sheetIndex === 0 ? collapsedHeight : halfHeight;
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { Accommodation } from '../../api/generated/api';
 import { Icon, Section, Text } from '../../components/common';
@@ -14,6 +14,9 @@ function toAnswer(value: boolean | null): 'yes' | 'no' | 'unknown' {
   }
   return value ? 'yes' : 'no';
 }
+
+/** The narrowest window, in points per unit of font scale, that fits two tiles in a row. */
+const MIN_TWO_COLUMN_WIDTH = 300;
 
 function AccommodationTile({
   name,
@@ -35,15 +38,17 @@ function AccommodationTile({
       style={[styles.tile, value === null && styles.unknown]}
     >
       <Icon name={ACCOMMODATION_ICONS[name]} size={22} color={value ? 'success' : 'borderStrong'} />
-      <Text variant="label" color={value ? 'text' : 'textSecondary'} align="center">
-        {label}
-      </Text>
-      <Text
-        variant={value === null ? 'caption' : 'captionStrong'}
-        color={value ? 'success' : 'textSecondary'}
-      >
-        {answer}
-      </Text>
+      <View style={styles.text}>
+        <Text variant="label" color={value ? 'text' : 'textSecondary'}>
+          {label}
+        </Text>
+        <Text
+          variant={value === null ? 'caption' : 'captionStrong'}
+          color={value ? 'success' : 'textSecondary'}
+        >
+          {answer}
+        </Text>
+      </View>
     </View>
   );
 }
@@ -51,12 +56,16 @@ function AccommodationTile({
 export function AccommodationGrid({ accommodation }: { accommodation: Accommodation }): ReactNode {
   const { t } = useTranslation('shelters');
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const cellWidth = width / fontScale < MIN_TWO_COLUMN_WIDTH ? '100%' : '50%';
 
   return (
     <Section title={t('detail.accommodation')}>
       <View style={styles.grid}>
         {ACCOMMODATION_KEYS.map(key => (
-          <AccommodationTile key={key} name={key} value={accommodation[key]} />
+          <View key={key} style={[styles.cell, { width: cellWidth }]}>
+            <AccommodationTile name={key} value={accommodation[key]} />
+          </View>
         ))}
       </View>
       {accommodation.pets !== true && (
@@ -69,18 +78,21 @@ export function AccommodationGrid({ accommodation }: { accommodation: Accommodat
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  // A tile is as wide as its label needs, so large text and long words wrap the grid instead of clipping.
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
+  cell: { padding: spacing.xs },
   tile: {
     flexGrow: 1,
-    minWidth: 76,
-    maxWidth: '100%',
+    flexDirection: 'row',
     alignItems: 'center',
-    padding: 10,
+    gap: 10,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.xs,
+    paddingVertical: spacing.sm,
     borderRadius: radius.control,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
   unknown: { backgroundColor: colors.background },
+  text: { flex: 1 },
 }));

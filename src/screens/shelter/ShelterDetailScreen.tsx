@@ -1,9 +1,7 @@
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { IconButton } from '../../components/common';
 import { useRetryToast } from '../../hooks/useRetryToast';
 import { useShelter } from '../../hooks/useShelter';
 import type { RootScreenProps } from '../../navigation/types';
@@ -16,15 +14,18 @@ import { ShelterHeading } from './ShelterHeading';
 import { ShelterMapPreview } from './ShelterMapPreview';
 import { ShelterNotices } from './ShelterNotices';
 import { ShelterProvenance } from './ShelterProvenance';
+import { ShelterTopBar } from './ShelterTopBar';
 import { ShelterUnavailable } from './ShelterUnavailable';
+
+const OPAQUE_BAR_OFFSET = 56;
 
 export function ShelterDetailScreen({
   navigation,
   route,
 }: RootScreenProps<'ShelterDetail'>): ReactNode {
-  const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const [isScrolled, setIsScrolled] = useState(false);
   const result = useShelter(route.params.shelterId);
   const { shelter } = result;
   useRetryToast(shelter && result.error, result.refetch);
@@ -40,14 +41,13 @@ export function ShelterDetailScreen({
 
   return (
     <View style={styles.screen}>
-      <IconButton
-        icon="arrow-left"
-        variant="floating"
-        label={t('actions.back')}
-        onPress={navigation.goBack}
-        style={[styles.back, { top: insets.top + spacing.sm }]}
-      />
-      <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
+      <ShelterTopBar name={shelter.name} isOpaque={isScrolled} />
+      <ScrollView
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        scrollEventThrottle={32}
+        onScroll={event => setIsScrolled(event.nativeEvent.contentOffset.y > OPAQUE_BAR_OFFSET)}
+      >
         <ShelterMapPreview shelter={shelter} topInset={insets.top} />
         <View style={styles.content}>
           <ShelterHeading shelter={shelter} />
@@ -65,6 +65,5 @@ export function ShelterDetailScreen({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  back: { position: 'absolute', left: spacing.lg, zIndex: 1 },
   content: { gap: spacing.lg, padding: spacing.lg, paddingBottom: spacing.xl },
 }));

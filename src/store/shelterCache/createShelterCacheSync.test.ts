@@ -5,6 +5,7 @@ import { createTestStore } from '../../../tests/renderApp';
 import { generatedApi } from '../../api/generated/api';
 import { sheltersChanged } from '../realtimeActions';
 import { positionReceived } from '../slices/locationSlice';
+import { placeSaved } from '../slices/savedPlacesSlice';
 import { selectCachedShelters } from '../slices/shelterCacheSlice';
 import { createShelterCacheSync } from './createShelterCacheSync';
 
@@ -54,6 +55,23 @@ test('downloads every page', async () => {
   const { getCachedNames } = await createSyncedStore(createManyShelters(900));
 
   expect(getCachedNames()).toHaveLength(900);
+});
+
+test('caches the shelters near a saved place', async () => {
+  const { store, sync, getCachedNames } = await createSyncedStore();
+
+  store.dispatch(
+    placeSaved({
+      id: 'cabin',
+      label: 'Cabin',
+      description: null,
+      lat: DISTANT.lat,
+      lon: DISTANT.lon,
+    }),
+  );
+  await sync();
+
+  expect(getCachedNames()).toEqual(['Refuge', 'School', 'Distant']);
 });
 
 test('replaces the area after a long move', async () => {

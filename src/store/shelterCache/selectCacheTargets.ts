@@ -4,6 +4,7 @@ import type { Coordinates } from '../../domain/coordinates';
 import { roundCoordinates } from '../../domain/viewport';
 import { selectDevicePosition } from '../slices/locationSlice';
 import { selectLastSearchedPlace } from '../slices/mapSlice';
+import { selectSavedPlaces } from '../slices/savedPlacesSlice';
 import type { Circle } from '../slices/shelterCacheSlice';
 
 const HOME_RADIUS_METERS = 100_000;
@@ -25,8 +26,8 @@ function createCircle(point: Coordinates, radiusMeters: number): Circle {
 
 /** Selects the circles to keep offline, by area key, most important first. */
 export const selectCacheTargets = createSelector(
-  [selectDevicePosition, selectLastSearchedPlace],
-  (position, searchedPlace) => {
+  [selectDevicePosition, selectLastSearchedPlace, selectSavedPlaces],
+  (position, searchedPlace, savedPlaces) => {
     const targets: Record<string, Circle> = {};
     const home = position ?? searchedPlace;
     if (home) {
@@ -34,6 +35,9 @@ export const selectCacheTargets = createSelector(
     }
     if (position && searchedPlace) {
       targets.search = createCircle(searchedPlace, PLACE_RADIUS_METERS);
+    }
+    for (const place of savedPlaces) {
+      targets[`place:${place.id}`] = createCircle(place, PLACE_RADIUS_METERS);
     }
     return targets;
   },
