@@ -63,7 +63,7 @@ function useLiveUpdates(): void {
 
   useEffect(() => {
     if (changeCount > 0) {
-      dispatch(generatedApi.util.invalidateTags(['shelters']));
+      dispatch(generatedApi.util.invalidateTags(['shelters', 'moderation', 'arrivals']));
     }
   }, [changeCount, dispatch]);
 }
