@@ -1,9 +1,10 @@
+import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 import { transformAsync } from '@babel/core';
 import type { InlineConfig, Plugin } from 'vite';
 
-import { REPOSITORY_DIRECTORY } from '../paths';
+import { LOCAL_DATA_DIRECTORY, REPOSITORY_DIRECTORY } from '../paths';
 
 /** The `.web.*` extensions select files that the libraries ship. The app has none. */
 const extensions = [
@@ -50,7 +51,7 @@ export function createViteConfig(mode: 'development' | 'production'): InlineConf
     configFile: false,
     mode,
     root: fileURLToPath(new URL('.', import.meta.url)),
-    cacheDir: `${REPOSITORY_DIRECTORY}node_modules/.vite`,
+    cacheDir: path.join(LOCAL_DATA_DIRECTORY, 'vite'),
     logLevel: 'warn',
     clearScreen: false,
     plugins: [workletsPlugin],

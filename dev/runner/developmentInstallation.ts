@@ -7,23 +7,26 @@ import { migrateInstallation, type Installation } from '../stack/installation';
 import { confirmSampleShelters, seedInstallation } from '../stack/seed';
 import { resolveServerBinary } from '../stack/serverBinary';
 
-/** The seeded regions are recorded in the database, so that a dropped database is seeded again. */
-async function seedOnce(installation: Installation, region: Region): Promise<void> {
-  const { databaseUrl } = installation;
+/** Applied seeds are recorded in the database, so that a dropped database is seeded again. */
+export async function seedOnce(
+  databaseUrl: string,
+  name: string,
+  applySeed: () => Promise<void>,
+): Promise<void> {
   await queryDatabase(
     databaseUrl,
-    'CREATE TABLE IF NOT EXISTS development_seeds (region text PRIMARY KEY)',
+    'CREATE TABLE IF NOT EXISTS development_seeds (name text PRIMARY KEY)',
   );
   const seeds = await queryDatabase(
     databaseUrl,
-    'SELECT 1 FROM development_seeds WHERE region = $1',
-    [region],
+    'SELECT 1 FROM development_seeds WHERE name = $1',
+    [name],
   );
   if (seeds.length > 0) return;
 
-  console.log(`Loading the ${region} shelters and roads…`);
-  await seedInstallation(installation, region);
-  await queryDatabase(databaseUrl, 'INSERT INTO development_seeds VALUES ($1)', [region]);
+  console.log(`Loading the ${name}…`);
+  await applySeed();
+  await queryDatabase(databaseUrl, 'INSERT INTO development_seeds VALUES ($1)', [name]);
 }
 
 /** Builds the server, then migrates and seeds the database at `DATABASE_URL`. */
@@ -34,7 +37,9 @@ export async function prepareDevelopmentInstallation(region: Region): Promise<In
     dataDirectory: path.join(LOCAL_DATA_DIRECTORY, 'server'),
   };
   await migrateInstallation(installation);
-  await seedOnce(installation, region);
+  await seedOnce(DATABASE_URL, `${region} shelters and roads`, () =>
+    seedInstallation(installation, region),
+  );
   await confirmSampleShelters(installation.databaseUrl);
   return installation;
 }

@@ -8,7 +8,8 @@ import { REPOSITORY_DIRECTORY } from '../paths';
 import { startDevelopmentPreview } from '../preview/server';
 import type { Region } from '../region';
 import { startStack } from '../stack';
-import { prepareDevelopmentInstallation } from './developmentInstallation';
+import { addSampleContributions } from '../stack/sampleContributions';
+import { prepareDevelopmentInstallation, seedOnce } from './developmentInstallation';
 import { findMissingPrerequisites } from './prerequisites';
 
 /** Stable ports keep the browser's storage and the test accounts, which are keyed by origin. */
@@ -57,6 +58,11 @@ async function runUntilInterrupted(region: Region): Promise<void> {
     });
     started.push(stack, startMetro(ports.metro));
     await stack.signInModerator();
+    if (region === 'sample') {
+      await seedOnce(stack.databaseUrl, 'sample contributions', () =>
+        addSampleContributions(stack),
+      );
+    }
     started.push(
       await startDevelopmentPreview({ region, port: ports.preview, apiUrl: stack.apiUrl }),
     );

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { AccountEffects } from './AccountEffects';
 import { AlertsEffects } from './AlertsEffects';
+import { CommunityEffects } from './CommunityEffects';
 import { DeviceEffects } from './DeviceEffects';
 import { GuidanceEffects } from './GuidanceEffects';
 import { SheltersEffects } from './SheltersEffects';
@@ -14,6 +15,7 @@ export function AppEffects(): ReactNode {
       <AccountEffects />
       <SheltersEffects />
       <AlertsEffects />
+      <CommunityEffects />
       <GuidanceEffects />
     </>
   );

@@ -55,6 +55,9 @@ export function ShelterDetailScreen({
           <CapacityCard shelter={shelter} />
           <AccommodationGrid accommodation={shelter.accommodation} />
           <ShelterFacts shelter={shelter} />
+          <ShelterMediaSection shelterId={shelter.id} />
+          <ShelterRatingsSection shelter={shelter} />
+          <ShelterActionsSection shelter={shelter} onDeleted={navigation.goBack} />
           <ShelterProvenance shelter={shelter} />
         </View>
       </ScrollView>

@@ -1,0 +1,13 @@
+/** Applies to a rating's comment and to a report's note. */
+export const MAX_COMMENT_LENGTH = 500;
+
+export const REPORT_REASONS = [
+  'closed',
+  'wrong_location',
+  'unsafe',
+  'duplicate',
+  'inappropriate_media',
+  'other',
+] as const;
+
+export type ReportReason = (typeof REPORT_REASONS)[number];

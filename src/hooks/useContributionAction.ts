@@ -1,0 +1,58 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { showErrorToast, showSuccessToast } from '../components/common';
+import { useAppDispatch } from '../store/hooks';
+import { refreshContributions } from '../store/refreshContributions';
+import { useErrorMessage } from './useErrorMessage';
+import { useIsOnline } from './useIsOnline';
+import { useSignedInAction } from './useSignedInAction';
+import { isTransientError } from '../api/isTransientError';
+
+interface Contribution<Result> {
+  send: () => Promise<Result>;
+  successMessage: string;
+  onSuccess?: (result: Result) => void;
+  /** Returns true if it handled `error`, which suppresses the toast. */
+  onError?: (error: unknown) => boolean;
+}
+
+interface ContributionAction {
+  isSending: boolean;
+  sendContribution<Result>(contribution: Contribution<Result>): Promise<void>;
+}
+
+/** Runs a write: refuses it offline, signs in if needed, reports the outcome and refreshes the lists. */
+export function useContributionAction(): ContributionAction {
+  const { t } = useTranslation('community');
+  const dispatch = useAppDispatch();
+  const runSignedIn = useSignedInAction();
+  const getErrorMessage = useErrorMessage();
+  const isOnline = useIsOnline();
+  const [isSending, setIsSending] = useState(false);
+
+  async function sendContribution<Result>(contribution: Contribution<Result>): Promise<void> {
+    if (!isOnline) {
+      showErrorToast(t('offlineBlocked'));
+      return;
+    }
+    setIsSending(true);
+    try {
+      const outcome = await runSignedIn(contribution.send);
+      if (outcome.status === 'completed') {
+        contribution.onSuccess?.(outcome.value);
+        dispatch(refreshContributions());
+        showSuccessToast(contribution.successMessage);
+      }
+    } catch (error) {
+      if (!contribution.onError?.(error)) {
+        const retry = (): void => void sendContribution(contribution);
+        showErrorToast(getErrorMessage(error), isTransientError(error) ? retry : undefined);
+      }
+    } finally {
+      setIsSending(false);
+    }
+  }
+
+  return { isSending, sendContribution };
+}

@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useOwnMediaPagesInfiniteQuery } from '../../api/communityApi';
+import { useDeleteMediaMutation, type OwnMedia } from '../../api/generated/api';
+import { MediaThumbnail } from '../../components/community/MediaThumbnail';
+import { usePages } from '../../hooks/usePages';
+import { ContributionCard } from './ContributionCard';
+import { OwnList } from './OwnList';
+import { useStatusPills } from './useStatusPills';
+
+function OwnMediaCard({ media, shelterName, shelterStatus }: OwnMedia): ReactNode {
+  const statusPills = useStatusPills();
+  const [deleteMedia] = useDeleteMediaMutation();
+  return (
+    <ContributionCard
+      shelterId={media.shelterId}
+      shelterName={shelterName}
+      createdAt={media.createdAt}
+      leading={<MediaThumbnail media={media} style={styles.thumbnail} />}
+      status={statusPills.attachment[shelterStatus]}
+      deletion={{ action: 'deleteMedia', send: () => deleteMedia({ id: media.id }).unwrap() }}
+    />
+  );
+}
+
+export function OwnMediaList(): ReactNode {
+  const pages = usePages(useOwnMediaPagesInfiniteQuery());
+  return (
+    <OwnList
+      section="media"
+      pages={pages}
+      getItemId={item => item.media.id}
+      renderItem={item => <OwnMediaCard {...item} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ thumbnail: { width: 72, height: 72 } });

@@ -1,0 +1,76 @@
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useUpdateShelterMutation, type Shelter } from '../../api/generated/api';
+import { ConfirmDialog } from '../../components/common';
+import {
+  createShelterFormValues,
+  getChangedFields,
+  type ShelterFields,
+} from '../../domain/shelterForm';
+import { useContributionAction } from '../../hooks/useContributionAction';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { EDIT_STEPS } from './steps';
+import { useShelterForm } from './useShelterForm';
+import { WizardFrame } from './WizardFrame';
+
+/** Opens on the review step, from which each section can be changed. */
+export function EditShelterWizard({ shelter }: { shelter: Shelter }): ReactNode {
+  const { t } = useTranslation('community');
+  const navigation = useNavigation();
+  const isModerator = useCurrentUser()?.role === 'moderator';
+  const [updateShelter] = useUpdateShelterMutation();
+  const { isSending, sendContribution } = useContributionAction();
+  const [original] = useState(shelter);
+  const [stepIndex, setStepIndex] = useState(EDIT_STEPS.indexOf('review'));
+  const [isSaved, setIsSaved] = useState(false);
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  const form = useShelterForm(createShelterFormValues(original));
+
+  usePreventRemove(form.formState.isDirty && !isSaved, ({ data }) => setBlockedAction(data.action));
+
+  useEffect(() => {
+    if (isSaved) {
+      navigation.goBack();
+    }
+  }, [isSaved, navigation]);
+
+  function saveChanges(fields: ShelterFields): void {
+    void sendContribution({
+      send: () =>
+        updateShelter({
+          id: shelter.id,
+          shelterPatch: getChangedFields(fields, original),
+        }).unwrap(),
+      successMessage: t('wizard.edit.done'),
+      onSuccess: () => setIsSaved(true),
+    });
+  }
+
+  return (
+    <>
+      <WizardFrame
+        mode="edit"
+        form={form}
+        stepIndex={stepIndex}
+        onStepChange={setStepIndex}
+        isSending={isSending}
+        onSubmit={saveChanges}
+        reviewNote={
+          shelter.status === 'verified' && !isModerator ? t('wizard.edit.note') : undefined
+        }
+      />
+      <ConfirmDialog
+        isVisible={blockedAction !== null}
+        isDestructive
+        title={t('discardChanges.title')}
+        message={t('discardChanges.message')}
+        confirmLabel={t('discardChanges.confirm')}
+        cancelLabel={t('discardChanges.cancel')}
+        onConfirm={() => blockedAction && navigation.dispatch(blockedAction)}
+        onCancel={() => setBlockedAction(null)}
+      />
+    </>
+  );
+}

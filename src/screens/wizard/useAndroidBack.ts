@@ -1,0 +1,20 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+/** While `isEnabled` and the screen is in front, Android's back action calls `onBack` instead of leaving. */
+export function useAndroidBack(isEnabled: boolean, onBack: () => void): void {
+  const isActive = useIsFocused() && isEnabled && Platform.OS === 'android';
+  const handleBack = useEffectEvent(onBack);
+
+  useEffect(() => {
+    if (!isActive) {
+      return undefined;
+    }
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      handleBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isActive]);
+}
