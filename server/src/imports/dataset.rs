@@ -8,12 +8,12 @@ use serde::Serialize;
 
 use super::columns::ColumnMap;
 use super::details::{ShelterDetails, list_absent_columns, read_details};
-use super::field::{Field, normalize_key};
+use super::field::{Field, normalize_name};
 use super::formats::{Row, Table};
 use super::report::RowNotice;
 use super::row::RowReader;
 use super::values::{
-    normalize_id, parse_capacity, parse_count, parse_operating_status, parse_time,
+    parse_capacity, parse_count, parse_operating_status, parse_time, trim_zero_fraction,
 };
 use crate::shelters::model::{Hazard, OperatingStatus};
 
@@ -100,7 +100,7 @@ fn read_record(
     let live_status = read_live_status(row, details.as_ref().ok());
     let id = row
         .get_text(Field::Id)
-        .map(|text| normalize_id(&text).to_owned());
+        .map(|text| trim_zero_fraction(&text).to_owned());
     if id.as_ref().is_some_and(|id| id.len() > MAX_ID_LENGTH) {
         return Err(format!("id is longer than {MAX_ID_LENGTH} bytes"));
     }
@@ -135,12 +135,21 @@ fn read_live_status(row: &mut RowReader, details: Option<&ShelterDetails>) -> Op
     })
 }
 
-/// Identifies a row that has no id by its name and address, so that corrected coordinates update
-/// the shelter, or else by its name and its position to about 100 m.
+/// Identifies a row that has no id by its name and street address, so that corrected coordinates
+/// update the shelter, or else by its name and its position to about 100 m.
 fn derive_source_id(details: &ShelterDetails) -> String {
-    let name = normalize_key(&details.name);
-    match &details.address {
-        Some(address) => format!("{name}@{}", normalize_key(address)),
+    let is_digit = |character: char| character.is_ascii_digit();
+    let name = normalize_name(&details.name);
+    match details
+        .address
+        .as_deref()
+        .filter(|address| address.starts_with(is_digit))
+    {
+        // Without the ZIP code, whose leading zeros a spreadsheet drops.
+        Some(address) => format!(
+            "{name}@{}",
+            normalize_name(address).trim_end_matches(is_digit)
+        ),
         None => format!("{name}@{:.3},{:.3}", details.lat, details.lon),
     }
 }

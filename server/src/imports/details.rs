@@ -10,7 +10,7 @@ use super::position::{read_location_address, read_position};
 use super::row::RowReader;
 use super::values::{
     clean_text, find_variant, parse_boolean, parse_capacity, parse_pets, parse_special_needs,
-    split_list,
+    split_list, trim_zero_fraction,
 };
 use crate::shelters::model::{
     Accommodation, Category, Hazard, MAX_DESCRIPTION_LENGTH, MAX_NAME_LENGTH, MAX_TAG_COUNT,
@@ -132,16 +132,14 @@ fn read_address(row: &RowReader) -> Option<String> {
     if street.is_none() && city.is_none() {
         return None;
     }
-    let locality = [street, city, row.get_text(Field::State)]
+    let address = [street, city, row.get_text(Field::State)]
         .into_iter()
         .flatten()
         .join(", ");
-    Some(
-        [Some(locality), row.get_text(Field::Zip)]
-            .into_iter()
-            .flatten()
-            .join(" "),
-    )
+    Some(match row.get_text(Field::Zip) {
+        Some(zip) => format!("{address} {}", trim_zero_fraction(&zip)),
+        None => address,
+    })
 }
 
 fn read_tags(row: &mut RowReader) -> Vec<String> {

@@ -99,3 +99,8 @@ pub fn normalize_key(text: &str) -> String {
         .flat_map(char::to_lowercase)
         .collect()
 }
+
+/// Like [`normalize_key`], and also without accents, in whichever Unicode form they are written.
+pub fn normalize_name(text: &str) -> String {
+    normalize_key(&deunicode::deunicode(text))
+}

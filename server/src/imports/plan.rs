@@ -2,16 +2,44 @@
 
 use std::collections::HashMap;
 
+use geo::{Distance, Haversine, Point};
 use serde::Serialize;
 use uuid::Uuid;
 
 use super::dataset::{LiveStatus, Record};
 use super::details::ShelterDetails;
+use super::field::normalize_name;
 use super::report::RowNotice;
+
+/// A row that renames a shelter and moves it farther than this describes another shelter.
+const MAX_RENAMED_MOVE_METERS: f64 = 1000.0;
+
+pub struct KnownShelter {
+    pub id: Uuid,
+    pub name: String,
+    pub position: Point,
+}
+
+impl KnownShelter {
+    /// Two agencies can both number their rows from 1 in a file called `shelters.csv`.
+    fn check_identity(&self, details: &ShelterDetails) -> Result<(), String> {
+        let distance = Haversine.distance(self.position, Point::new(details.lon, details.lat));
+        if distance <= MAX_RENAMED_MOVE_METERS
+            || normalize_name(&self.name) == normalize_name(&details.name)
+        {
+            return Ok(());
+        }
+        Err(format!(
+            "its id belongs to \"{}\", {:.0} km away; import another data set with its own --source",
+            self.name,
+            distance / 1000.0
+        ))
+    }
+}
 
 /// What became of a source record that was imported before.
 pub enum KnownRecord {
-    Shelter(Uuid),
+    Shelter(KnownShelter),
     MergedInto(Uuid),
     Deleted,
 }
@@ -33,6 +61,7 @@ pub struct StatusChange<'a> {
 
 #[derive(Default)]
 pub struct Plan<'a> {
+    updates_details: bool,
     pub inserts: Vec<DetailsChange<'a>>,
     pub updates: Vec<DetailsChange<'a>>,
     pub statuses: Vec<StatusChange<'a>>,
@@ -47,8 +76,12 @@ pub fn create_plan<'a>(
     records: &'a [Record],
     known: &HashMap<String, KnownRecord>,
     other_sources: &HashMap<usize, String>,
+    updates_details: bool,
 ) -> Plan<'a> {
-    let mut plan = Plan::default();
+    let mut plan = Plan {
+        updates_details,
+        ..Plan::default()
+    };
     for record in records {
         let other_source = other_sources.get(&record.row_number);
         match plan.add_record(record, known.get(&record.source_id), other_source) {
@@ -75,16 +108,20 @@ impl<'a> Plan<'a> {
         let source_id = &record.source_id;
         match (known, &record.details) {
             (Some(KnownRecord::Deleted), _) => Err("a moderator deleted this shelter".to_owned()),
-            (Some(&KnownRecord::Shelter(id)), Ok(details)) => {
+            (Some(KnownRecord::Shelter(shelter)), Ok(details)) if self.updates_details => {
+                shelter.check_identity(details)?;
                 self.updates.push(DetailsChange {
-                    id,
+                    id: shelter.id,
                     source_id,
                     details,
                 });
-                self.matched_ids.push(id);
-                Ok(id)
+                self.matched_ids.push(shelter.id);
+                Ok(shelter.id)
             }
-            (Some(&KnownRecord::Shelter(id) | &KnownRecord::MergedInto(id)), _) => {
+            (
+                Some(&KnownRecord::Shelter(KnownShelter { id, .. }) | &KnownRecord::MergedInto(id)),
+                _,
+            ) => {
                 self.matched_ids.push(id);
                 Ok(id)
             }

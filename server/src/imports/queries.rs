@@ -2,13 +2,15 @@
 
 use std::collections::HashMap;
 
+use futures_util::TryStreamExt;
+use geo::Point;
 use itertools::Itertools;
 use sqlx::PgConnection;
 use sqlx::types::Json;
 use uuid::Uuid;
 
 use super::dataset::Record;
-use super::plan::{DetailsChange, KnownRecord, StatusChange};
+use super::plan::{DetailsChange, KnownRecord, KnownShelter, StatusChange};
 
 /// Makes concurrent imports run one after the other.
 pub async fn lock_imports(connection: &mut PgConnection) -> sqlx::Result<()> {
@@ -27,25 +29,38 @@ pub async fn list_known_records(
         .iter()
         .map(|record| record.source_id.as_str())
         .collect_vec();
-    let rows = sqlx::query!(
-        r#"SELECT source_id AS "source_id!", id AS "id?", NULL::uuid AS "merged_into?"
-           FROM shelters WHERE source = $1 AND source_id = ANY($2)
-           UNION ALL
-           SELECT source_id, NULL, merged_into FROM shelter_tombstones WHERE source = $1"#,
+    let mut known: HashMap<String, KnownRecord> = sqlx::query!(
+        r#"SELECT source_id AS "source_id!", id, name, lat, lon
+           FROM shelters WHERE source = $1 AND source_id = ANY($2)"#,
         source,
         source_ids as _,
     )
+    .fetch(&mut *connection)
+    .map_ok(|row| {
+        let shelter = KnownShelter {
+            id: row.id,
+            name: row.name,
+            position: Point::new(row.lon, row.lat),
+        };
+        (row.source_id, KnownRecord::Shelter(shelter))
+    })
+    .try_collect()
+    .await?;
+
+    let tombstones = sqlx::query!(
+        "SELECT source_id, merged_into FROM shelter_tombstones WHERE source = $1",
+        source
+    )
     .fetch_all(connection)
     .await?;
-    let known = rows.into_iter().map(|row| {
-        let record = match (row.id, row.merged_into) {
-            (Some(id), _) => KnownRecord::Shelter(id),
-            (None, Some(id)) => KnownRecord::MergedInto(id),
-            (None, None) => KnownRecord::Deleted,
-        };
-        (row.source_id, record)
-    });
-    Ok(known.collect())
+    known.extend(tombstones.into_iter().map(|row| {
+        (
+            row.source_id,
+            row.merged_into
+                .map_or(KnownRecord::Deleted, KnownRecord::MergedInto),
+        )
+    }));
+    Ok(known)
 }
 
 /// By row number, the other source that has a shelter of the same name and position.

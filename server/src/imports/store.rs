@@ -46,10 +46,12 @@ pub async fn store_dataset(
         .iter()
         .filter(|record| !known.contains_key(&record.source_id));
     let other_sources = queries::find_other_sources(connection, &source, new_records).await?;
-    let mut plan = create_plan(&records, &known, &other_sources);
-    if mode != ImportMode::Registry {
-        plan.updates.clear();
-    }
+    let plan = create_plan(
+        &records,
+        &known,
+        &other_sources,
+        mode == ImportMode::Registry,
+    );
 
     let changed_ids = apply_plan(connection, &plan, &source, &absent_columns, progress).await?;
     let mut closed_count = 0;

@@ -73,8 +73,8 @@ pub fn parse_capacity(text: &str) -> Parsed<i32> {
     Ok(parse_count(text)?.filter(|&capacity| capacity > 1))
 }
 
-/// Drops the zero fraction that spreadsheets add to a numeric id.
-pub fn normalize_id(text: &str) -> &str {
+/// Drops the zero fraction that spreadsheets add to a numeric id or ZIP code.
+pub fn trim_zero_fraction(text: &str) -> &str {
     match text.split_once(['.', ',']) {
         Some((whole, "0" | "00")) if whole.bytes().all(|byte| byte.is_ascii_digit()) => whole,
         _ => text,
