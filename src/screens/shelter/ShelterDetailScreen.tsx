@@ -2,6 +2,9 @@ import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ShelterActionsSection } from '../../components/community/ShelterActionsSection';
+import { ShelterMediaSection } from '../../components/community/ShelterMediaSection';
+import { ShelterRatingsSection } from '../../components/community/ShelterRatingsSection';
 import { useRetryToast } from '../../hooks/useRetryToast';
 import { useShelter } from '../../hooks/useShelter';
 import type { RootScreenProps } from '../../navigation/types';
