@@ -75,7 +75,7 @@ fn parse_cursor(cursor: &str) -> ApiResult<(DateTime<Utc>, Uuid)> {
     Ok((created_at, id))
 }
 
-/// Delete a media item, as its uploader or as a moderator.
+/// Delete a media item as its uploader. Moderators use the audited operation under `/moderation`.
 #[utoipa::path(tag = "media", security(("session" = [])), responses((status = NO_CONTENT)))]
 #[delete("/media/{id}")]
 pub async fn delete_media(
@@ -86,11 +86,11 @@ pub async fn delete_media(
     let row = queries::find_row(&service.pool, *id)
         .await?
         .ok_or_else(errors::media_not_found)?;
-    if row.owner_id != user.id && !user.is_moderator() {
+    if row.owner_id != user.id {
         let is_visible =
             queries::is_shelter_visible(&service.pool, row.shelter_id, Some(&user)).await?;
         return Err(if is_visible {
-            ApiError::forbidden("only the uploader or a moderator can delete a media item")
+            ApiError::forbidden("only the uploader can delete a media item")
         } else {
             errors::media_not_found()
         });

@@ -56,7 +56,7 @@ pub const ROWS: &[Row] = &[
     create_row("get_media_thumbnail",           [404, 404, 404, 404], "/media/{hiddenMedia}/thumbnail", Empty),
     create_row("upload_media",                  [401, 201, 201, 201], "/media?shelterId={shelter}", Image),
     create_row("upload_media",                  [401, 404, 201, 201], "/media?shelterId={hidden}", Image),
-    create_row("delete_media",                  [401, 403, 204, 204], "/media/{media}", Empty),
+    create_row("delete_media",                  [401, 403, 204, 403], "/media/{media}", Empty),
     // Ratings and reports
     create_row("list_ratings",                  [200, 200, 200, 200], "/shelters/{shelter}/ratings", Empty),
     create_row("list_ratings",                  [404, 404, 200, 200], "/shelters/{hidden}/ratings", Empty),
