@@ -6,10 +6,18 @@ const RECENT_TOAST_MS = 1500;
 
 let lastToast: { params: ToastShowParams; shownAt: number } | null = null;
 
-function showToast(message: string, options: ToastShowParams): void {
-  lastToast = { params: { ...options, text1: message }, shownAt: Date.now() };
-  Toast.show(lastToast.params);
+function showToast(message: string, options: ToastShowParams): () => void {
+  const toast = { params: { ...options, text1: message }, shownAt: Date.now() };
+  lastToast = toast;
+  Toast.show(toast.params);
   AccessibilityInfo.announceForAccessibility(message);
+
+  return function dismissToast() {
+    if (lastToast === toast) {
+      lastToast = null;
+      Toast.hide();
+    }
+  };
 }
 
 export function showSuccessToast(message: string): void {
@@ -18,7 +26,16 @@ export function showSuccessToast(message: string): void {
 
 /** Shows a failure, with a Retry button if `onRetry` is given. */
 export function showErrorToast(message: string, onRetry?: () => void): void {
-  showToast(message, { type: 'error', props: { onRetry }, visibilityTime: ERROR_VISIBILITY_MS });
+  showDismissibleErrorToast(message, onRetry);
+}
+
+/** Like `showErrorToast`. Returns a function that dismisses the toast unless another has replaced it. */
+export function showDismissibleErrorToast(message: string, onRetry?: () => void): () => void {
+  return showToast(message, {
+    type: 'error',
+    props: { onRetry },
+    visibilityTime: ERROR_VISIBILITY_MS,
+  });
 }
 
 /** A closing modal takes its toast host with it. This moves a toast just shown to the host below. */
