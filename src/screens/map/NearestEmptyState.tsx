@@ -14,6 +14,7 @@ import { canMatchUnknown, countActiveFilters, EMPTY_FILTER } from '../../domain/
 import { useDeviceLocation } from '../../hooks/useDeviceLocation';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { NearestShelters } from '../../hooks/useNearestShelters';
+import { useOpenShelterWizard } from '../../hooks/useOpenShelterWizard';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { filterChanged, selectShelterFilter } from '../../store/slices/mapSlice';
 import { spacing, type Tone } from '../../theme';
@@ -36,6 +37,7 @@ function useExplanation({ hasOrigin, nearest }: NearestEmptyStateProps): Explana
   const dispatch = useAppDispatch();
   const isOnline = useIsOnline();
   const { requestLocation } = useDeviceLocation();
+  const openShelterWizard = useOpenShelterWizard();
   const filter = useAppSelector(selectShelterFilter);
   const isFromServer = nearest.list?.source === 'server';
 
@@ -58,7 +60,8 @@ function useExplanation({ hasOrigin, nearest }: NearestEmptyStateProps): Explana
     };
   }
   if (isFromServer) {
-    return { icon: 'home-search-outline', message: t('list.empty') };
+    const action = { label: t('list.addFirst'), onPress: () => openShelterWizard() };
+    return { icon: 'home-search-outline', message: t('list.empty'), action };
   }
   if (!isOnline) {
     return { icon: 'cloud-off-outline', tone: 'neutral', message: t('list.nothingSaved') };

@@ -2,12 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Text, Touchable } from '../../components/common';
+import { Chip, Text, Touchable } from '../../components/common';
 import { useDeviceLocation } from '../../hooks/useDeviceLocation';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { ListOrigin } from '../../hooks/useListOrigin';
 import type { NearestList } from '../../hooks/useNearestShelters';
 import { useNow } from '../../hooks/useNow';
+import { useOpenShelterWizard } from '../../hooks/useOpenShelterWizard';
 import { createThemedStyles, radius, sizes, spacing } from '../../theme';
 
 interface NearestSheetHeaderProps {
@@ -27,6 +28,7 @@ export function NearestSheetHeader({
   const styles = useStyles();
   const { formatAge } = useFormatters();
   const { status } = useDeviceLocation();
+  const openShelterWizard = useOpenShelterWizard();
   const now = useNow();
 
   const title = t(`list.title.${origin?.kind ?? 'device'}`, { place: origin?.label });
@@ -51,6 +53,12 @@ export function NearestSheetHeader({
           </Text>
         )}
       </Touchable>
+      <Chip
+        label={t('common:actions.add')}
+        accessibilityLabel={t('list.addShelter')}
+        icon="plus"
+        onPress={() => openShelterWizard()}
+      />
       <View style={styles.grabber} />
     </View>
   );

@@ -58,10 +58,10 @@ export function ShelterDetailScreen({
           <CapacityCard shelter={shelter} />
           <AccommodationGrid accommodation={shelter.accommodation} />
           <ShelterFacts shelter={shelter} />
+          <ShelterProvenance shelter={shelter} />
           <ShelterMediaSection shelterId={shelter.id} />
           <ShelterRatingsSection shelter={shelter} />
           <ShelterActionsSection shelter={shelter} onDeleted={navigation.goBack} />
-          <ShelterProvenance shelter={shelter} />
         </View>
       </ScrollView>
       <ShelterActionBar shelter={shelter} />
