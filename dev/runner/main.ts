@@ -7,6 +7,7 @@ import getPort, { portNumbers } from 'get-port';
 import { REPOSITORY_DIRECTORY } from '../paths';
 import { startDevelopmentPreview } from '../preview/server';
 import type { Region } from '../region';
+import { startSampleTraffic } from '../sampleTown/traffic';
 import { startStack } from '../stack';
 import { addSampleContributions } from '../stack/sampleContributions';
 import { prepareDevelopmentInstallation, seedOnce } from './developmentInstallation';
@@ -46,13 +47,14 @@ async function runUntilInterrupted(region: Region): Promise<void> {
   };
   const previewUrl = `http://localhost:${ports.preview}`;
 
-  const started: { stop(): Promise<void> }[] = [];
+  const traffic = region === 'sample' ? await startSampleTraffic(installation.dataDirectory) : null;
+  const started: { stop(): Promise<void> }[] = traffic ? [traffic] : [];
   try {
     const stack = await startStack(installation, {
       previewUrl,
       ports,
       alertRegion: region,
-      environment: { RUST_LOG: process.env.RUST_LOG ?? 'warn' },
+      environment: { RUST_LOG: process.env.RUST_LOG ?? 'warn', ...traffic?.environment },
       onServerOutput: text => process.stdout.write(text),
       onMail: mail => console.log(`Mail to ${mail.recipients.join(', ')}:\n${mail.source}`),
     });

@@ -3,6 +3,7 @@ import path from 'node:path';
 
 import { getRealDataPath, type Region } from '../region';
 import { createSampleTown, type SampleShelter } from '../sampleTown';
+import { writeSampleRoads } from '../sampleTown/roadFile';
 import { queryDatabase } from './database';
 import { runServerCommand, type Installation } from './installation';
 
@@ -34,6 +35,10 @@ async function importSampleTown(installation: Installation): Promise<void> {
   await writeFile(shelterPath, JSON.stringify(createSampleTown().shelters.map(createImportRow)));
   await runServerCommand(installation, ['import-shelters', shelterPath, '--source', SAMPLE_SOURCE]);
   await confirmSampleShelters(installation.databaseUrl);
+
+  const roadPath = path.join(installation.dataDirectory, 'sample-roads.osm.pbf');
+  await writeSampleRoads(roadPath);
+  await runServerCommand(installation, ['import-roads', roadPath]);
 }
 
 async function importRealData(installation: Installation): Promise<void> {
@@ -43,6 +48,7 @@ async function importRealData(installation: Installation): Promise<void> {
     '--source',
     REAL_SOURCE,
   ]);
+  await runServerCommand(installation, ['import-roads', getRealDataPath('roads')]);
 }
 
 /** Loads the shelters and roads of `region` into a migrated installation. */

@@ -1,5 +1,6 @@
 import type { Coordinates } from './coordinates';
 
+const RADIANS_PER_DEGREE = Math.PI / 180;
 const COMPASS_DIRECTIONS = [
   'north',
   'northeast',
@@ -15,13 +16,14 @@ export type CompassDirection = (typeof COMPASS_DIRECTIONS)[number];
 
 /** Returns the initial great-circle bearing from `from` to `to`, to the nearest of eight points. */
 export function getCompassDirection(from: Coordinates, to: Coordinates): CompassDirection {
-  const [fromLat, toLat, lonDelta] = [from.lat, to.lat, to.lon - from.lon].map(
-    degrees => (degrees * Math.PI) / 180,
-  );
+  const fromLat = from.lat * RADIANS_PER_DEGREE;
+  const toLat = to.lat * RADIANS_PER_DEGREE;
+  const lonDelta = (to.lon - from.lon) * RADIANS_PER_DEGREE;
   const bearingRadians = Math.atan2(
     Math.sin(lonDelta) * Math.cos(toLat),
     Math.cos(fromLat) * Math.sin(toLat) - Math.sin(fromLat) * Math.cos(toLat) * Math.cos(lonDelta),
   );
-  const count = COMPASS_DIRECTIONS.length;
-  return COMPASS_DIRECTIONS[(Math.round((bearingRadians / (2 * Math.PI)) * count) + count) % count];
+  // Bearings west of north give a negative index, which counts from the end.
+  const index = Math.round((bearingRadians / (2 * Math.PI)) * COMPASS_DIRECTIONS.length);
+  return COMPASS_DIRECTIONS.at(index) ?? 'north';
 }

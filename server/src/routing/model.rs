@@ -8,8 +8,8 @@ use validator::Validate;
 
 use super::search::measurement::CongestedStretch;
 use super::travel_mode::TravelMode;
+use super::warning_areas::RoadHazard;
 use crate::coordinates::{Latitude, Longitude};
-use crate::shelters::model::Hazard;
 
 #[derive(Debug, Deserialize, IntoParams, Validate)]
 #[serde(rename_all = "camelCase")]
@@ -74,7 +74,7 @@ pub struct RouteTraffic {
 pub struct CrossedWarning {
     pub alert_id: String,
     pub event: String,
-    pub hazard: Hazard,
+    pub hazard: RoadHazard,
     pub contains_origin: bool,
     pub contains_destination: bool,
 }

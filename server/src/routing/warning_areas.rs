@@ -2,23 +2,33 @@
 
 use chrono::{DateTime, Utc};
 use geo::{Geometry, MultiPolygon, Rect};
+use serde::Serialize;
 use sqlx::PgPool;
 use sqlx::types::Json;
+use utoipa::ToSchema;
 
-use crate::shelters::model::Hazard;
+/// The hazards that make the roads in a warning's polygon dangerous.
+#[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, ToSchema, sqlx::Type)]
+#[serde(rename_all = "snake_case")]
+#[sqlx(type_name = "text", rename_all = "snake_case")]
+pub enum RoadHazard {
+    Flood,
+    Wildfire,
+    Chemical,
+}
 
 #[derive(Clone, Debug, PartialEq)]
 pub struct WarningArea {
     pub alert_id: String,
     pub event: String,
-    pub hazard: Hazard,
+    pub hazard: RoadHazard,
     pub expires_at: DateTime<Utc>,
     pub geometry: MultiPolygon,
 }
 
 pub async fn list_warning_areas(pool: &PgPool, bounds: Rect) -> anyhow::Result<Vec<WarningArea>> {
     let rows = sqlx::query!(
-        r#"SELECT alert_id AS "alert_id!", event AS "event!", hazard::hazard AS "hazard!: Hazard",
+        r#"SELECT alert_id AS "alert_id!", event AS "event!", hazard AS "hazard!: RoadHazard",
                   expires_at AS "expires_at!",
                   ST_AsGeoJSON(geometry)::json AS "geometry!: Json<geojson::Geometry>"
            FROM active_warning_areas
