@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Shelter } from '../../api/generated/api';
 import { createRegion } from '../../domain/coordinates';
+import { useAlertAreas } from '../../hooks/useAlertAreas';
 import { useDeviceLocation } from '../../hooks/useDeviceLocation';
 import { useMapStyle } from '../../hooks/useMapStyle';
 import type { RoutePreview } from '../../hooks/useRoutePreviews';
@@ -78,6 +79,7 @@ export function RouteMap({ shelter, preview }: RouteMapProps): ReactNode {
             accessibilityLabel: shelter.name,
           },
         ]}
+        polygons={useAlertAreas()}
         polylines={polylines}
         userPosition={position}
         onReady={() => setReadyAttempt(attempt)}
