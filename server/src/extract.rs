@@ -1,6 +1,9 @@
 //! Extractors that deserialize and validate a request and name the invalid fields.
 
+use std::time::Duration;
+
 use actix_web::dev::Payload;
+use actix_web::http::StatusCode;
 use actix_web::{FromRequest, HttpRequest, web};
 use futures_util::future::{LocalBoxFuture, Ready, ready};
 use serde::Deserializer;
@@ -9,6 +12,9 @@ use serde_json::Value;
 use validator::{Validate, ValidationError, ValidationErrors, ValidationErrorsKind};
 
 use crate::error::{ApiError, ApiResult, FieldError};
+
+/// Keeps a stalled client from holding one of the concurrent-request permits.
+const BODY_TIMEOUT: Duration = Duration::from_secs(30);
 
 /// A JSON body that passed its `#[validate]` rules.
 pub struct ValidJson<T>(pub T);
@@ -20,7 +26,13 @@ impl<T: DeserializeOwned + Validate> FromRequest for ValidJson<T> {
     fn from_request(request: &HttpRequest, payload: &mut Payload) -> Self::Future {
         let body = web::Json::<Value>::from_request(request, payload);
         Box::pin(async move {
-            let body = body.await?.into_inner();
+            let body = tokio::time::timeout(BODY_TIMEOUT, body)
+                .await
+                .map_err(|_| {
+                    let detail = format!("the body did not arrive within {BODY_TIMEOUT:?}");
+                    ApiError::new(StatusCode::REQUEST_TIMEOUT, "body_timeout", detail)
+                })?;
+            let body = body?.into_inner();
             if contains_nul(&body) {
                 return Err(ApiError::invalid_request("the body contains a NUL character").into());
             }

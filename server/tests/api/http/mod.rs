@@ -1,2 +1,5 @@
 mod conditional;
 mod health;
+mod load_shedding;
+mod rate_limits;
+mod rejections;

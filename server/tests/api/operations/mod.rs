@@ -1,0 +1,9 @@
+//! What an operator relies on: startup checks, shutdown, logs, metrics, recovery and backups.
+
+mod backup;
+mod database_restart;
+mod logs;
+mod metrics;
+mod postgres_cluster;
+mod shutdown;
+mod startup;
