@@ -53,10 +53,11 @@ async fn restored_backup_serves_the_same_shelter_account_and_media() {
     );
     let restored = deployment.spawn_app().await;
 
+    let media_url = reqwest::Url::parse(media["url"].as_str().unwrap()).unwrap();
     for path in [
         &format!("/shelters/{shelter_id}"),
         "/account",
-        media["url"].as_str().unwrap(),
+        media_url.path(),
     ] {
         let read_body = async |app: &TestApp| {
             let response = app.get(path).bearer_auth(&user.token).send().await.unwrap();

@@ -38,7 +38,7 @@ async fn register_devices(client: ApiClient, responses: Arc<Mutex<Vec<(u16, Stri
         let response = client
             .put("/push/registration")
             .header("x-device-token", &token)
-            .json(&json!({"hazards": ["flood"], "locale": "en", "lat": 29.76, "lon": -95.37, "places": []}))
+            .json(&json!({"hazards": ["flood"], "locale": "en", "currentLocation": null, "savedPlaces": [], "destinationShelterId": null}))
             .send()
             .await
             .unwrap();

@@ -6,7 +6,7 @@ use std::time::Duration;
 use tokio::io::{AsyncBufReadExt, AsyncWriteExt, BufReader};
 use tokio::net::TcpStream;
 
-const BODY: &str = r#"{"deliveryIds":[]}"#;
+const BODY: &str = r#"{"ids":[]}"#;
 /// The server sends `100 Continue` just before it calls the middleware.
 const DISPATCH_DELAY: Duration = Duration::from_millis(500);
 
