@@ -12,7 +12,7 @@ use crate::{accounts, database, http, imports, routing};
 pub enum Command {
     /// Serve the HTTP API and run the background jobs.
     Serve(Box<Config>),
-    /// Create the database if it is missing, apply migrations and load the bundled data.
+    /// Create the database if it is missing, apply migrations and load the tips.
     Migrate(DatabaseConfig),
     /// Import shelters from a CSV, GeoJSON, JSON or ArcGIS JSON file.
     ImportShelters(imports::ImportSheltersArgs),

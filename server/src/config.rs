@@ -7,7 +7,7 @@ use clap::Args;
 use secrecy::SecretString;
 use url::Url;
 
-use crate::{accounts, alerts, contributions, http, imports, mail, media, realtime, routing};
+use crate::{accounts, alerts, http, imports, mail, media, realtime, routing};
 
 #[derive(Args, Clone, Debug)]
 pub struct DatabaseConfig {
@@ -47,8 +47,6 @@ pub struct Config {
     pub accounts: accounts::AccountsConfig,
     #[command(flatten)]
     pub alerts: alerts::AlertsConfig,
-    #[command(flatten)]
-    pub contributions: contributions::ContributionsConfig,
     #[command(flatten)]
     pub imports: imports::ImportsConfig,
     #[command(flatten)]

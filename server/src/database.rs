@@ -108,7 +108,7 @@ pub async fn is_migrated(connection: &mut PgConnection) -> sqlx::Result<bool> {
 
 const UNDEFINED_TABLE: &str = "42P01";
 
-/// Creates the database if it is missing, applies migrations and loads the bundled data.
+/// Creates the database if it is missing, applies migrations and loads the tips.
 pub async fn migrate_database(config: &DatabaseConfig) -> anyhow::Result<()> {
     let url = config.database_url.expose_secret();
     let exists = Postgres::database_exists(url)

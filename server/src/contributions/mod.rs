@@ -2,7 +2,6 @@
 
 mod author;
 mod blocks;
-mod config;
 pub mod errors;
 mod locked_shelter;
 mod own;
@@ -14,7 +13,6 @@ pub mod text;
 use utoipa_actix_web::service_config::ServiceConfig;
 
 pub use author::Author;
-pub use config::ContributionsConfig;
 pub use locked_shelter::{
     LockedShelter, ensure_shelter_visible, increment_review_version, lock_public_shelter,
     lock_shelter, lock_visible_shelter,

@@ -1,2 +1,0 @@
-#[derive(clap::Args, Clone, Debug)]
-pub struct ContributionsConfig {}
