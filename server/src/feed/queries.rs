@@ -8,7 +8,7 @@ use crate::shelters::model::{Category, ShelterStatus};
 
 /// Returns items without their `media`. Leaves out hidden shelters, suspended authors and authors
 /// that `viewer_id` has blocked. PostgreSQL merges three index scans and stops at the limit, so
-/// the cost does not depend on the page number.
+/// the cost does not depend on the page number. A `WHERE` inside a branch would prevent that plan.
 pub async fn list_feed_items(
     pool: &PgPool,
     viewer_id: Option<Uuid>,
@@ -21,17 +21,18 @@ pub async fn list_feed_items(
                shelters.id AS shelter_id, name, address,
                category AS "category: Category", status AS "status: ShelterStatus"
            FROM (
-               (SELECT id, 'shelter' AS kind, created_at, id AS shelter_id, owner_id AS author_id,
-                    NULL::integer AS stars, NULL::text AS comment
-                FROM shelters WHERE source IS NULL ORDER BY created_at DESC, id DESC)
+               SELECT id, 'shelter' AS kind, created_at, id AS shelter_id, owner_id AS author_id,
+                   source, NULL::integer AS stars, NULL::text AS comment
+               FROM shelters
                UNION ALL
-               SELECT id, 'media', created_at, shelter_id, owner_id, NULL, NULL FROM media
+               SELECT id, 'media', created_at, shelter_id, owner_id, NULL, NULL, NULL FROM media
                UNION ALL
-               SELECT id, 'rating', created_at, shelter_id, user_id, stars, comment FROM ratings
+               SELECT id, 'rating', created_at, shelter_id, user_id, NULL, stars, comment FROM ratings
            ) AS entries
            JOIN shelters ON shelters.id = entries.shelter_id
            LEFT JOIN users ON users.id = author_id
-           WHERE (entries.created_at, entries.id) < ($2, $3) AND status <> 'hidden' AND suspended_at IS NULL
+           WHERE (entries.created_at, entries.id) < ($2, $3) AND entries.source IS NULL
+             AND status <> 'hidden' AND suspended_at IS NULL
              AND NOT EXISTS (SELECT FROM blocks WHERE blocker_id = $1 AND blocked_id = author_id)
            ORDER BY entries.created_at DESC, entries.id DESC LIMIT $4"#,
         viewer_id,
