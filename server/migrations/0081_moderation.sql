@@ -34,6 +34,8 @@ CREATE TABLE moderation_log (
     -- The user whose shelter, media, comment or account the action concerns.
     affected_user_id uuid REFERENCES users ON DELETE SET NULL,
     reason text CHECK (char_length(reason) <= 500),
+    -- The new status, for `set_operating_status`.
+    operating_status operating_status,
     created_at timestamptz NOT NULL DEFAULT clock_timestamp()
 );
 CREATE INDEX moderation_log_created_at_index ON moderation_log (created_at DESC, id DESC);

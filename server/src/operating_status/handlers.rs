@@ -91,8 +91,9 @@ async fn log_moderator_change(
     if shelter.is_owned_by(user) {
         return Ok(());
     }
-    let status = saved.operating_status.to_string();
-    let entry = LogEntry::for_shelter(ModerationAction::SetOperatingStatus, shelter)
-        .by(user, Some(&status));
+    let entry = LogEntry {
+        operating_status: Some(saved.operating_status),
+        ..LogEntry::for_shelter(ModerationAction::SetOperatingStatus, shelter).by(user, None)
+    };
     record_action(transaction, &entry).await
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card, ListRow } from '../../components/common';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useOpenShelterWizard } from '../../hooks/useOpenShelterWizard';
 import { useSignedInAction } from '../../hooks/useSignedInAction';
 import { useAppSelector } from '../../store/hooks';
@@ -15,6 +16,7 @@ export function CommunityShortcuts(): ReactNode {
   const runSignedIn = useSignedInAction();
   const openWizard = useOpenShelterWizard();
   const draft = useAppSelector(selectDraft);
+  const isModerator = useCurrentUser()?.role === 'moderator';
 
   return (
     <Card isList>
@@ -37,8 +39,18 @@ export function CommunityShortcuts(): ReactNode {
         icon="account-heart"
         title={t('contributions.title')}
         subtitle={t('shortcuts.contributions')}
+        hasDivider={isModerator}
         onPress={() => void runSignedIn(() => navigation.navigate('MyContributions'))}
       />
+      {isModerator && (
+        <ListRow
+          icon="shield-check"
+          tone="success"
+          title={t('shortcuts.queue')}
+          subtitle={t('shortcuts.queueHint')}
+          onPress={() => navigation.navigate('ModerationQueue')}
+        />
+      )}
     </Card>
   );
 }

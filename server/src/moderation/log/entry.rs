@@ -4,6 +4,7 @@ use uuid::Uuid;
 
 use crate::accounts::CurrentUser;
 use crate::contributions::LockedShelter;
+use crate::shelters::model::OperatingStatus;
 
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "snake_case")]
@@ -34,6 +35,7 @@ pub struct LogEntry<'a> {
     pub shelter_name: Option<&'a str>,
     pub affected_user_id: Option<Uuid>,
     pub reason: Option<&'a str>,
+    pub operating_status: Option<OperatingStatus>,
 }
 
 impl<'a> LogEntry<'a> {
@@ -46,6 +48,7 @@ impl<'a> LogEntry<'a> {
             shelter_name: Some(&shelter.name),
             affected_user_id: shelter.owner_id,
             reason: None,
+            operating_status: None,
         }
     }
 
@@ -69,6 +72,7 @@ impl<'a> LogEntry<'a> {
             shelter_name: None,
             affected_user_id: Some(user_id),
             reason: None,
+            operating_status: None,
         }
     }
 

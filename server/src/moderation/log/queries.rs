@@ -7,6 +7,7 @@ use uuid::Uuid;
 use super::{LogEntry, ModerationAction};
 use crate::contributions::{Author, PageQuery, SortKey};
 use crate::error::ApiResult;
+use crate::shelters::model::OperatingStatus;
 
 #[derive(Debug, Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -24,7 +25,9 @@ pub struct LoggedAction {
     #[schema(required)]
     pub affected_user: Option<Author>,
     pub is_affected_user_suspended: bool,
-    /// The moderator's words. For `set_operating_status`, the new status.
+    /// The new status, for `set_operating_status`.
+    #[schema(required)]
+    pub operating_status: Option<OperatingStatus>,
     #[schema(required)]
     pub reason: Option<String>,
     pub created_at: DateTime<Utc>,
@@ -35,14 +38,16 @@ pub async fn insert_entry(
     entry: &LogEntry<'_>,
 ) -> sqlx::Result<()> {
     sqlx::query!(
-        "INSERT INTO moderation_log (action, moderator_id, shelter_id, shelter_name, affected_user_id, reason)
-         VALUES ($1, $2, $3, $4, $5, $6)",
+        "INSERT INTO moderation_log (
+             action, moderator_id, shelter_id, shelter_name, affected_user_id, reason, operating_status)
+         VALUES ($1, $2, $3, $4, $5, $6, $7)",
         entry.action as _,
         entry.moderator_id,
         entry.shelter_id,
         entry.shelter_name,
         entry.affected_user_id,
         entry.reason,
+        entry.operating_status as _,
     )
     .execute(transaction)
     .await?;
@@ -58,6 +63,7 @@ pub async fn list_log(
     let SortKey(before_time, before_id) = page.decode_upper_bound()?;
     let rows = sqlx::query!(
         r#"SELECT log.id, action AS "action: ModerationAction", shelter_id, shelter_name, reason, log.created_at,
+               operating_status AS "operating_status: OperatingStatus",
                moderator_id, moderator.display_name AS "moderator_name?",
                affected_user_id, affected.display_name AS "affected_user_name?",
                affected.suspended_at IS NOT NULL AS "is_affected_user_suspended!"
@@ -79,6 +85,7 @@ pub async fn list_log(
         shelter_name: row.shelter_name,
         affected_user: Author::from_columns(row.affected_user_id, row.affected_user_name),
         is_affected_user_suspended: row.is_affected_user_suspended,
+        operating_status: row.operating_status,
         reason: row.reason,
         created_at: row.created_at,
     });

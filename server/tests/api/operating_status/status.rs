@@ -51,7 +51,7 @@ async fn the_status_is_stored_with_its_source() {
     }
     assert_eq!(
         scenario
-            .list_field(&scenario.moderator, "/moderation/log", "reason")
+            .list_field(&scenario.moderator, "/moderation/log", "operatingStatus")
             .await,
         ["full"]
     );
