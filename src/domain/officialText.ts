@@ -1,17 +1,22 @@
-/** A line that begins a list item or a labelled section, such as "* WHAT..." or "HAZARD...". */
-const SECTION_START = /^([*-] |[A-Z][A-Z ]+\.\.\.)/;
+/** NWS wraps at about 69 columns, so a line shorter than this ends at an intended break. */
+const MIN_WRAPPED_LINE_LENGTH = 50;
+/** A list item, a labelled section such as "HAZARD...", or a table row with gaps between columns. */
+const SEPARATE_LINE_PATTERN = /^[*-] |^[A-Z][A-Z ]+\.\.\.|\S {3,}\S/;
 
-/** NWS wraps its text at about 69 columns. Rejoins those lines, so that the phone can wrap them. */
+function unwrapLines(paragraph: string): string {
+  const lines = paragraph.split('\n').map(line => line.trim());
+  return lines.reduce((text, line, index) => {
+    const previousLength = lines[index - 1]?.length ?? 0;
+    const isWrapped =
+      previousLength >= MIN_WRAPPED_LINE_LENGTH && !SEPARATE_LINE_PATTERN.test(line);
+    return `${text}${isWrapped ? ' ' : '\n'}${line}`;
+  });
+}
+
+/** Splits `text` at blank lines and removes the fixed wrapping, so that the phone can wrap it. */
 export function splitOfficialParagraphs(text: string): string[] {
-  const paragraphs: string[] = [];
-  let isParagraphOpen = false;
-  for (const line of text.split('\n').map(rawLine => rawLine.trim())) {
-    if (line !== '' && isParagraphOpen && !SECTION_START.test(line)) {
-      paragraphs[paragraphs.length - 1] += ` ${line}`;
-    } else if (line !== '') {
-      paragraphs.push(line);
-    }
-    isParagraphOpen = line !== '';
-  }
-  return paragraphs;
+  return text
+    .split(/\n\s*\n/)
+    .map(paragraph => unwrapLines(paragraph.trim()))
+    .filter(paragraph => paragraph !== '');
 }

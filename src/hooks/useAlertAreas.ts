@@ -8,16 +8,18 @@ import { useTheme, type Colors } from '../theme';
 import { ALERT_TONES } from '../theme/alerts';
 import { useAlertChecks } from './useAlertChecks';
 
-/** The alpha channel of the fill, appended to a six-digit hexadecimal colour. */
-const FILL_ALPHA = '26';
+// Alpha channels, appended to a six-digit hexadecimal colour. A watch often lies under a warning.
+const WARNING_FILL_ALPHA = '21';
+const WATCH_FILL_ALPHA = '0A';
 
 export const getAlertPolygons = weakMapMemoize((alert: Alert, colors: Colors): MapPolygon[] => {
-  const color = colors[ALERT_TONES[alert.urgency]];
+  const tone = ALERT_TONES[alert.urgency];
+  const color = colors[tone];
   return decodeAlertArea(alert.area).map((polygon, index) => ({
     ...polygon,
     id: `${alert.id}/${index}`,
     strokeColor: color,
-    fillColor: `${color}${FILL_ALPHA}`,
+    fillColor: `${color}${tone === 'danger' ? WARNING_FILL_ALPHA : WATCH_FILL_ALPHA}`,
   }));
 });
 

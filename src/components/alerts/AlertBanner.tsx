@@ -20,24 +20,38 @@ interface BannerProps {
   tone: Tone;
   title: string;
   subtitle?: string;
+  /** Shown at the end of the title's line. */
+  note?: string;
   onPress: () => void;
 }
 
-function Banner({ icon, tone, title, subtitle, onPress }: BannerProps): ReactNode {
+function Banner({ icon, tone, title, subtitle, note, onPress }: BannerProps): ReactNode {
   const { colors } = useTheme();
   const { fill, content } = getBannerColors(tone);
 
   return (
     <Touchable
-      aria-label={subtitle ? `${title}, ${subtitle}` : title}
+      aria-label={[title, subtitle, note].filter(Boolean).join(', ')}
       onPress={onPress}
       style={[styles.banner, { backgroundColor: colors[fill] }]}
     >
       <Icon name={icon} color={content} />
       <View style={styles.text}>
-        <Text variant="bodyStrong" color={content} maxFontSizeMultiplier={MAX_FONT_SCALE}>
-          {title}
-        </Text>
+        <View style={styles.titleRow}>
+          <Text
+            variant="bodyStrong"
+            color={content}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={styles.text}
+          >
+            {title}
+          </Text>
+          {note ? (
+            <Text variant="captionStrong" color={content} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+              {note}
+            </Text>
+          ) : null}
+        </View>
         {subtitle ? (
           <Text variant="secondary" color={content} maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {subtitle}
@@ -60,17 +74,14 @@ export function AlertBanner(): ReactNode {
   const [alert, ...otherAlerts] = check?.alerts ?? [];
 
   if (alert) {
-    const details = [
-      text.getEventName(alert),
-      t('time.until', { end: text.formatTime(alert.expires, now) }),
-      ...(otherAlerts.length > 0 ? [t('banner.more', { count: otherAlerts.length })] : []),
-    ];
+    const until = t('time.until', { end: text.formatTime(alert.expires, now) });
     return (
       <Banner
         icon={TOPIC_ICONS[getAlertTopic(alert)]}
         tone={ALERT_TONES[alert.urgency]}
         title={text.getAdvice(alert).title}
-        subtitle={details.join(' · ')}
+        subtitle={`${text.getEventName(alert)} · ${until}`}
+        note={otherAlerts.length > 0 ? t('banner.more', { count: otherAlerts.length }) : undefined}
         onPress={() => navigation.navigate('AlertDetail', { alertId: alert.id })}
       />
     );
@@ -94,12 +105,13 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
+    gap: spacing.sm,
     paddingVertical: 10,
-    paddingLeft: spacing.lg,
-    paddingRight: spacing.md,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.xs,
     borderRadius: radius.card,
     boxShadow: shadows.floating,
   },
   text: { flex: 1 },
+  titleRow: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
 });

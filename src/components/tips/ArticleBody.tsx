@@ -22,7 +22,9 @@ const RULES: RenderRules = {
   ),
   list_item: (node, children, _parents, styles) => (
     <View key={node.key} style={styles.item}>
-      <View style={styles.bullet} />
+      <Text aria-hidden variant="bodyStrong" color="primary">
+        •
+      </Text>
       <View style={styles.itemText}>{children}</View>
     </View>
   ),
@@ -59,14 +61,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  item: { flexDirection: 'row', gap: spacing.md },
-  bullet: {
-    width: 6,
-    height: 6,
-    marginTop: spacing.sm,
-    borderRadius: radius.pill,
-    backgroundColor: colors.primary,
-  },
+  item: { flexDirection: 'row', gap: spacing.sm },
   itemText: { flex: 1 },
   paragraph: { marginTop: 0, marginBottom: 0 },
   strong: { fontWeight: '600' },

@@ -13,7 +13,7 @@ interface AlertCacheState {
   /** Shared between locations, because one alert's area can take tens of kilobytes. */
   alertsById: Record<string, Alert>;
   snapshotsByLocationId: Record<string, StoredSnapshot>;
-  /** The failure of the location's latest request. */
+  /** The first failure since the location's last success, so that retries repeat no toast. */
   errorsByLocationId: Record<string, ApiError>;
 }
 
@@ -62,7 +62,7 @@ export const alertCacheSlice = createSlice({
       deleteUnreferencedAlerts(state);
     },
     alertsRequestFailed(state, action: PayloadAction<{ locationId: string; error: ApiError }>) {
-      state.errorsByLocationId[action.payload.locationId] = action.payload.error;
+      state.errorsByLocationId[action.payload.locationId] ??= action.payload.error;
     },
   },
   extraReducers: builder => {
