@@ -1,3 +1,4 @@
+import { addSampleContributions } from '../../dev/stack/sampleContributions';
 import { expect } from '../support/fixtures';
 import type { Scene } from '../support/scenes';
 import {
@@ -85,6 +86,7 @@ export const scenes: Scene[] = [
   {
     name: 'detail',
     async run({ page, device, stack, capture }) {
+      await addSampleContributions(stack);
       await stack.query(
         `UPDATE shelters SET disputed = true, flood_prone = true, operating_status = 'open',
            operating_status_confirmed_at = now() - interval '30 hours' WHERE name = $1`,
@@ -97,11 +99,32 @@ export const scenes: Scene[] = [
         .getByRole('heading', { name: 'Hazards covered' })
         .evaluate(heading => heading.scrollIntoView());
       await capture('detail-middle');
-      await page.getByText(/^Last updated/).scrollIntoViewIfNeeded();
+      await page.getByText(/^Last updated/).evaluate(text => text.scrollIntoView());
       await capture('detail-end');
       await device.launch({ initialUrl: await getShelterLink(stack, LONGEST_NAME) });
       await expect(page.getByRole('heading', { name: LONGEST_NAME })).toBeVisible();
       await capture('detail-warnings');
+    },
+  },
+  {
+    name: 'national registry',
+    options: { dataset: 'real' },
+    async run({ page, device, capture }) {
+      const firstRow = page.getByRole('button', { name: /, [\d.]+ mi, Verified/ }).first();
+      await device.launch();
+      await expect(page.getByRole('button', { name: /^Pin: / }).first()).toBeAttached();
+      await capture('registry-map');
+      await firstRow.click();
+      await expect(page.getByRole('heading', { name: 'Accommodation' })).toBeVisible();
+      await capture('registry-detail');
+      await page.getByRole('button', { name: 'Back' }).click();
+      await searchPlace(page, 'Houston');
+      await expect(page.getByRole('button', { name: 'Houston, TX', exact: true })).toBeVisible();
+      await capture('registry-search');
+      await page.keyboard.press('Enter');
+      await expect(page.getByText('Near Houston, TX')).toBeVisible();
+      await expect(firstRow).toBeVisible();
+      await capture('registry-houston');
     },
   },
 ];

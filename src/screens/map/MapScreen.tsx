@@ -42,6 +42,8 @@ export function MapScreen({ navigation }: TabScreenProps<'Map'>): ReactNode {
     JSON.stringify(layout.mapPadding),
   );
   const isLocating = origin === null && location.status === 'locating';
+  // On a weak connection the first list must not share its bandwidth with the pins.
+  const isAwaitingList = isLocating || (nearest.list === null && nearest.isFetching);
 
   const showPlace = (place: PlaceSuggestion): void => {
     if (place.shelterId) {
@@ -64,7 +66,7 @@ export function MapScreen({ navigation }: TabScreenProps<'Map'>): ReactNode {
         camera={camera}
         filter={filter}
         padding={layout.mapPadding}
-        canRequestPins={!isLocating}
+        canRequestPins={!isAwaitingList}
       />
       <MapSearchBar
         top={layout.searchTop}

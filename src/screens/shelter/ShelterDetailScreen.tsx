@@ -5,6 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ShelterActionsSection } from '../../components/community/ShelterActionsSection';
 import { ShelterMediaSection } from '../../components/community/ShelterMediaSection';
 import { ShelterRatingsSection } from '../../components/community/ShelterRatingsSection';
+import { ArrivalReports } from '../../components/moderation/ArrivalReports';
+import { OperatingStatusControls } from '../../components/moderation/OperatingStatusControls';
 import { useRetryToast } from '../../hooks/useRetryToast';
 import { useShelter } from '../../hooks/useShelter';
 import type { RootScreenProps } from '../../navigation/types';
@@ -56,6 +58,8 @@ export function ShelterDetailScreen({
           <ShelterHeading shelter={shelter} />
           <ShelterNotices shelter={shelter} />
           <CapacityCard shelter={shelter} />
+          <OperatingStatusControls shelter={shelter} />
+          <ArrivalReports shelter={shelter} />
           <AccommodationGrid accommodation={shelter.accommodation} />
           <ShelterFacts shelter={shelter} />
           <ShelterProvenance shelter={shelter} />
