@@ -1,4 +1,4 @@
-/** Applies to a rating's comment and to a report's note. */
+/** Applies to a rating's comment, a report's note and a moderator's reason. */
 export const MAX_COMMENT_LENGTH = 500;
 
 export const REPORT_REASONS = [

@@ -23,12 +23,14 @@ export interface Pages<Item> {
 
 /** Flattens the result of an infinite query into one list and its state. */
 export function usePages<Item>(query: InfiniteQuery<Item>): Pages<Item> {
-  const { currentData, error, isFetching, hasNextPage = false, isFetchingNextPage = false } = query;
+  const { currentData, isFetching, hasNextPage = false, isFetchingNextPage = false } = query;
+  // RTK Query keeps the previous error while it tries again.
+  const error = isFetching ? undefined : query.error;
   const items = useMemo(() => currentData?.pages.flatMap(page => page.items) ?? [], [currentData]);
 
   function getState(): Pages<Item>['state'] {
     if (currentData === undefined || currentData.pages.length === 0) {
-      return error && !isFetching ? 'failed' : 'loading';
+      return error ? 'failed' : 'loading';
     }
     return items.length === 0 ? 'empty' : 'loaded';
   }

@@ -15,6 +15,8 @@ interface PagedListProps<Item> {
   renderItem: (item: Item) => ReactElement;
   header?: ReactElement;
   emptyState: ReactElement;
+  /** Shown below the failure state. */
+  failureFooter?: ReactElement;
   bottomInset?: number;
 }
 
@@ -25,6 +27,7 @@ export function PagedList<Item>({
   renderItem,
   header,
   emptyState,
+  failureFooter,
   bottomInset = 0,
 }: PagedListProps<Item>): ReactNode {
   const { t } = useTranslation('community');
@@ -65,7 +68,7 @@ export function PagedList<Item>({
       )}
       ListHeaderComponent={header}
       ListEmptyComponent={placeholders[pages.state]}
-      ListFooterComponent={moreButton}
+      ListFooterComponent={pages.state === 'failed' ? failureFooter : moreButton}
       onEndReached={pages.loadMore}
       onEndReachedThreshold={1}
       maintainVisibleContentPosition={{ disabled: true }}

@@ -24,6 +24,10 @@ export function CommunityScreen(): ReactNode {
   const { refetch } = query;
   useFocusEffect(useCallback(() => void refetch(), [refetch]));
 
+  const addAction = { label: t('addShelter'), icon: 'plus', onPress: openWizard } as const;
+  // The empty and failure states hold the button themselves, so that it covers none of their text.
+  const isButtonFloating = pages.state === 'loading' || pages.state === 'loaded';
+
   const header = (
     <View style={styles.header}>
       <CommunityShortcuts />
@@ -50,11 +54,13 @@ export function CommunityScreen(): ReactNode {
             icon="account-group"
             title={t('feed.emptyTitle')}
             message={t('feed.emptyMessage')}
+            action={addAction}
           />
         }
-        bottomInset={sizes.control + spacing.xl}
+        failureFooter={<Button {...addAction} variant="secondary" />}
+        bottomInset={isButtonFloating ? sizes.control + spacing.xl : 0}
       />
-      <Button label={t('addShelter')} icon="plus" onPress={openWizard} style={styles.add} />
+      {isButtonFloating && <Button {...addAction} style={styles.add} />}
     </Screen>
   );
 }

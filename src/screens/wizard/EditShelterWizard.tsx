@@ -3,7 +3,8 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useUpdateShelterMutation, type Shelter } from '../../api/generated/api';
-import { ConfirmDialog } from '../../components/common';
+import { ConfirmDialog, TextField } from '../../components/common';
+import { MAX_COMMENT_LENGTH } from '../../domain/contributions';
 import {
   createShelterFormValues,
   getChangedFields,
@@ -19,11 +20,13 @@ import { WizardFrame } from './WizardFrame';
 export function EditShelterWizard({ shelter }: { shelter: Shelter }): ReactNode {
   const { t } = useTranslation('community');
   const navigation = useNavigation();
-  const isModerator = useCurrentUser()?.role === 'moderator';
+  const user = useCurrentUser();
+  const isCorrection = user?.role === 'moderator' && user.id !== shelter.ownerId;
   const [updateShelter] = useUpdateShelterMutation();
   const { isSending, sendContribution } = useContributionAction();
   const [original] = useState(shelter);
   const [stepIndex, setStepIndex] = useState(EDIT_STEPS.indexOf('review'));
+  const [reason, setReason] = useState('');
   const [isSaved, setIsSaved] = useState(false);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const form = useShelterForm(createShelterFormValues(original));
@@ -37,11 +40,15 @@ export function EditShelterWizard({ shelter }: { shelter: Shelter }): ReactNode 
   }, [isSaved, navigation]);
 
   function saveChanges(fields: ShelterFields): void {
+    const shelterPatch = {
+      ...getChangedFields(fields, original),
+      reason: reason.trim() || undefined,
+    };
     void sendContribution({
       send: () =>
         updateShelter({
           id: shelter.id,
-          shelterPatch: getChangedFields(fields, original),
+          shelterPatch,
         }).unwrap(),
       successMessage: t('wizard.edit.done'),
       onSuccess: () => setIsSaved(true),
@@ -57,8 +64,19 @@ export function EditShelterWizard({ shelter }: { shelter: Shelter }): ReactNode 
         onStepChange={setStepIndex}
         isSending={isSending}
         onSubmit={saveChanges}
+        reviewControls={
+          isCorrection && (
+            <TextField
+              label={t('wizard.edit.reason')}
+              hint={t('wizard.edit.reasonHint')}
+              maxLength={MAX_COMMENT_LENGTH}
+              value={reason}
+              onChangeText={setReason}
+            />
+          )
+        }
         reviewNote={
-          shelter.status === 'verified' && !isModerator ? t('wizard.edit.note') : undefined
+          shelter.status === 'verified' && !isCorrection ? t('wizard.edit.note') : undefined
         }
       />
       <ConfirmDialog

@@ -37,6 +37,8 @@ interface WizardFrameProps {
   headerAction?: ReactNode;
   /** Explains, on the review step, what submitting does. */
   reviewNote?: string;
+  /** Extra controls at the top of the review step. */
+  reviewControls?: ReactNode;
 }
 
 /** The steps, their validation and their navigation, shared by adding and editing. */
@@ -138,6 +140,7 @@ export function WizardFrame(props: WizardFrameProps): ReactNode {
                 />
               )}
               {isOnline && reviewNote ? <Notice tone="info" message={reviewNote} /> : null}
+              {props.reviewControls}
               <ReviewStep media={media} onEdit={name => onStepChange(steps.indexOf(name))} />
             </>
           )}

@@ -2,7 +2,7 @@ import { Icon } from '../../components/common';
 import type { Coordinates } from '../../domain/coordinates';
 import type { MapMarker } from '../../services/mapView';
 
-export const STREET_SPAN_DEGREES = 0.008;
+export const STREET_SPAN_DEGREES = 0.012;
 
 export function createLocationMarker(
   coordinates: Coordinates,
