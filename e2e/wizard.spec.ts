@@ -50,8 +50,7 @@ test('acceptance check 2: a visitor signs in with a passkey and adds a pending s
 }) => {
   await addVirtualAuthenticator(page);
   await device.launch();
-  await openCommunityTab(page);
-  await getButton(page, 'Add Shelter').click();
+  await getButton(page, 'Add Shelter').first().click();
   await createPasskeyAccount(page, 'Test user 1');
 
   await page
@@ -75,7 +74,6 @@ test('acceptance check 2: a visitor signs in with a passkey and adds a pending s
   await expect(getVisibleText(page, 'Unverified – community submitted')).toBeVisible();
   await expect(page.getByRole('button', { name: /^View (photo|video)/ })).toHaveCount(2);
   await getButton(page, 'Back').click();
-  await page.getByRole('tab', { name: 'Map' }).click();
   await expect(page.getByRole('button', { name: `Pin: ${SHELTER_NAME}` })).toHaveAccessibleName(
     /Unverified/,
   );

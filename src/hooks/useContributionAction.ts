@@ -1,20 +1,23 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { isTransientError } from '../api/isTransientError';
 import { showErrorToast, showSuccessToast } from '../components/common';
 import { useAppDispatch } from '../store/hooks';
 import { refreshContributions } from '../store/refreshContributions';
 import { useErrorMessage } from './useErrorMessage';
 import { useIsOnline } from './useIsOnline';
 import { useSignedInAction } from './useSignedInAction';
-import { isTransientError } from '../api/isTransientError';
 
 interface Contribution<Result> {
   send: () => Promise<Result>;
   successMessage: string;
+  /** Not called if the component has unmounted, since it typically navigates or closes a sheet. */
   onSuccess?: (result: Result) => void;
   /** Returns true if it handled `error`, which suppresses the toast. */
   onError?: (error: unknown) => boolean;
+  /** Defaults to sending the same request. A form passes its submit handler, to include later edits. */
+  retry?: () => void;
 }
 
 interface ContributionAction {
@@ -30,6 +33,14 @@ export function useContributionAction(): ContributionAction {
   const getErrorMessage = useErrorMessage();
   const isOnline = useIsOnline();
   const [isSending, setIsSending] = useState(false);
+  const isMountedRef = useRef(false);
+
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
 
   async function sendContribution<Result>(contribution: Contribution<Result>): Promise<void> {
     if (!isOnline) {
@@ -40,13 +51,15 @@ export function useContributionAction(): ContributionAction {
     try {
       const outcome = await runSignedIn(contribution.send);
       if (outcome.status === 'completed') {
-        contribution.onSuccess?.(outcome.value);
+        if (isMountedRef.current) {
+          contribution.onSuccess?.(outcome.value);
+        }
         dispatch(refreshContributions());
         showSuccessToast(contribution.successMessage);
       }
     } catch (error) {
       if (!contribution.onError?.(error)) {
-        const retry = (): void => void sendContribution(contribution);
+        const retry = contribution.retry ?? ((): void => void sendContribution(contribution));
         showErrorToast(getErrorMessage(error), isTransientError(error) ? retry : undefined);
       }
     } finally {

@@ -1,7 +1,12 @@
 import { createTestStore } from '../../tests/renderApp';
 import { MAX_BYTE_COUNTS } from '../domain/media';
-import { discardDraft, importMedia } from './localMedia';
-import { draftChanged, draftMediaAdded } from './slices/contributionsSlice';
+import { addDraftMedia, discardDraft, discardLocalContributions, importMedia } from './localMedia';
+import {
+  draftChanged,
+  draftMediaAdded,
+  selectUploads,
+  uploadQueued,
+} from './slices/contributionsSlice';
 
 const PHOTO = { kind: 'image', uri: 'file:///cache/photo.heic', durationSeconds: null };
 const VIDEO = { kind: 'video', uri: 'file:///cache/video.mov', durationSeconds: 12 };
@@ -78,4 +83,29 @@ test('discarding a draft deletes its files', async () => {
   store.dispatch(discardDraft());
 
   expect(services.mediaFileStore.files.size).toBe(0);
+});
+
+test('media that finishes compressing after its draft was discarded is deleted', async () => {
+  const { store, services } = await createTestStore({
+    actions: [draftChanged({ id: 'newer-draft' })],
+  });
+  const { media } = await store.dispatch(importMedia(VIDEO));
+
+  store.dispatch(addDraftMedia('discarded-draft', media));
+
+  expect(services.mediaFileStore.files.size).toBe(0);
+});
+
+test("deleting an account deletes its unfinished uploads, and no one else's", async () => {
+  const { store } = await createTestStore();
+  for (const ownerId of ['deleted-user', 'other-user']) {
+    const { media } = await store.dispatch(importMedia(PHOTO));
+    store.dispatch(
+      uploadQueued({ media, ownerId, shelterId: 'shelter', uploadSessionId: 'session' }),
+    );
+  }
+
+  store.dispatch(discardLocalContributions('deleted-user'));
+
+  expect(selectUploads(store.getState()).map(upload => upload.ownerId)).toEqual(['other-user']);
 });

@@ -11,7 +11,13 @@ import {
 import type { Services } from '../services';
 import type { PickedMedia } from '../services/mediaPicker';
 import type { AppThunk } from './createAppStore';
-import { draftDiscarded, localMediaRemoved, selectDraft } from './slices/contributionsSlice';
+import {
+  draftDiscarded,
+  draftMediaAdded,
+  localMediaRemoved,
+  selectDraft,
+  selectUploads,
+} from './slices/contributionsSlice';
 
 export type ImportRejection = MediaRejection | 'media_not_saved';
 type ImportResult = { media: LocalMedia } | { rejection: ImportRejection };
@@ -82,5 +88,26 @@ export function discardDraft(): AppThunk {
   return (dispatch, getState) => {
     selectDraft(getState())?.media.forEach(media => void dispatch(removeLocalMedia(media)));
     dispatch(draftDiscarded());
+  };
+}
+
+/** Compression can outlast the draft, in which case the files are deleted. */
+export function addDraftMedia(draftId: string | undefined, media: LocalMedia): AppThunk {
+  return (dispatch, getState) => {
+    if (selectDraft(getState())?.id === draftId) {
+      dispatch(draftMediaAdded(media));
+    } else {
+      void dispatch(removeLocalMedia(media));
+    }
+  };
+}
+
+/** Deletes the draft and the unfinished uploads of a deleted account. */
+export function discardLocalContributions(userId: string): AppThunk {
+  return (dispatch, getState) => {
+    dispatch(discardDraft());
+    selectUploads(getState())
+      .filter(upload => upload.ownerId === userId)
+      .forEach(upload => void dispatch(removeLocalMedia(upload.media)));
   };
 }

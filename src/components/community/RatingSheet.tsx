@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useRateShelterMutation } from '../../api/generated/api';
 import { MAX_COMMENT_LENGTH } from '../../domain/contributions';
 import { useContributionAction } from '../../hooks/useContributionAction';
+import { useLatestCallback } from '../../hooks/useLatestCallback';
 import { TextField } from '../common';
 import { FieldError } from './FieldError';
 import { FormSheet } from './FormSheet';
@@ -24,6 +25,7 @@ export function RatingSheet({ shelter, rating, onClose }: RatingSheetProps): Rea
   const [stars, setStars] = useState(rating?.stars ?? 0);
   const [comment, setComment] = useState(initialComment);
   const [wasSubmitted, setWasSubmitted] = useState(false);
+  const retry = useLatestCallback(submitRating);
 
   function submitRating(): void {
     setWasSubmitted(true);
@@ -33,6 +35,7 @@ export function RatingSheet({ shelter, rating, onClose }: RatingSheetProps): Rea
         send: () => rateShelter({ id: shelter.id, ratingInput }).unwrap(),
         successMessage: t('ratings.saved'),
         onSuccess: onClose,
+        retry,
       });
     }
   }

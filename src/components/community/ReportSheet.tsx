@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useReportShelterMutation, useUpdateReportMutation } from '../../api/generated/api';
 import { MAX_COMMENT_LENGTH, REPORT_REASONS, type ReportReason } from '../../domain/contributions';
 import { useContributionAction } from '../../hooks/useContributionAction';
+import { useLatestCallback } from '../../hooks/useLatestCallback';
 import { Chip, ChipGroup, Section, TextField, type IconName } from '../common';
 import { FieldError } from './FieldError';
 import { FormSheet } from './FormSheet';
@@ -34,6 +35,7 @@ export function ReportSheet({ shelter, report, onClose }: ReportSheetProps): Rea
   const [reason, setReason] = useState(report?.reason);
   const [note, setNote] = useState(initialNote);
   const [wasSubmitted, setWasSubmitted] = useState(false);
+  const retry = useLatestCallback(submitReport);
 
   function submitReport(): void {
     setWasSubmitted(true);
@@ -46,6 +48,7 @@ export function ReportSheet({ shelter, report, onClose }: ReportSheetProps): Rea
             : reportShelter({ id: shelter.id, reportInput }).unwrap(),
         successMessage: t('reports.saved'),
         onSuccess: onClose,
+        retry,
       });
     }
   }

@@ -52,6 +52,7 @@ export function AddShelterWizard(): ReactNode {
       successMessage: t('wizard.add.done'),
       onSuccess: shelterId =>
         navigation.dispatch(StackActions.replace('ShelterDetail', { shelterId })),
+      retry: form.handleSubmit(currentFields => submitShelter(currentFields, duplicateConfirmed)),
       onError(error) {
         const isDuplicate = isApiError(error) && error.code === 'possible_duplicate';
         setDuplicateFields(isDuplicate ? fields : null);

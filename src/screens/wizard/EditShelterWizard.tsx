@@ -52,6 +52,7 @@ export function EditShelterWizard({ shelter }: { shelter: Shelter }): ReactNode 
         }).unwrap(),
       successMessage: t('wizard.edit.done'),
       onSuccess: () => setIsSaved(true),
+      retry: form.handleSubmit(saveChanges),
     });
   }
 

@@ -8,9 +8,9 @@ import { MediaSourceButtons } from '../../components/community/MediaSourceButton
 import { LocalMediaThumbnail } from '../../components/community/MediaThumbnail';
 import { MAX_MEDIA_COUNT, type LocalMedia } from '../../domain/media';
 import type { MediaImport } from '../../hooks/useMediaImport';
-import { useAppDispatch } from '../../store/hooks';
-import { removeLocalMedia } from '../../store/localMedia';
-import { draftMediaAdded } from '../../store/slices/contributionsSlice';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { addDraftMedia, removeLocalMedia } from '../../store/localMedia';
+import { selectDraft } from '../../store/slices/contributionsSlice';
 import { createThemedStyles, radius, sizes, spacing } from '../../theme';
 
 interface MediaStepProps {
@@ -22,6 +22,7 @@ export function MediaStep({ media, mediaImport }: MediaStepProps): ReactNode {
   const { t } = useTranslation('community');
   const styles = useStyles();
   const dispatch = useAppDispatch();
+  const draftId = useAppSelector(selectDraft)?.id;
   const remainingCount = MAX_MEDIA_COUNT - media.length;
   return (
     <>
@@ -29,7 +30,9 @@ export function MediaStep({ media, mediaImport }: MediaStepProps): ReactNode {
       <MediaSourceButtons
         isDisabled={remainingCount === 0 || mediaImport.pendingCount > 0}
         onSelect={source =>
-          mediaImport.pickMedia(source, remainingCount, item => dispatch(draftMediaAdded(item)))
+          mediaImport.pickMedia(source, remainingCount, item =>
+            dispatch(addDraftMedia(draftId, item)),
+          )
         }
       />
       <MediaImportStatus {...mediaImport} />
