@@ -19,7 +19,7 @@ struct BaseDocument;
 pub fn build_openapi() -> utoipa::openapi::OpenApi {
     let (_, mut document) = App::new()
         .into_utoipa_app()
-        .openapi(BaseDocument::openapi().merge_from(crate::realtime::describe_messages()))
+        .openapi(BaseDocument::openapi())
         .configure(super::register_routes)
         .split_for_parts();
     document.info.license = None;

@@ -9,20 +9,11 @@ mod hub;
 mod messages;
 mod session;
 
-use utoipa::OpenApi;
 use utoipa_actix_web::service_config::ServiceConfig;
 
 pub use config::RealtimeConfig;
 pub use hub::SocketHub;
 
-#[derive(OpenApi)]
-#[openapi(components(schemas(messages::ClientMessage, messages::ServerMessage)))]
-struct MessageDocument;
-
 pub fn register_routes(routes: &mut ServiceConfig) {
     routes.service(handlers::open_socket);
-}
-
-pub fn describe_messages() -> utoipa::openapi::OpenApi {
-    MessageDocument::openapi()
 }
