@@ -117,6 +117,8 @@ test.describe('on a phone in New York', () => {
     stack,
   }) => {
     stack.nws.issueAlert({ event: 'Tornado Warning', center: HOUSTON });
+    // The first search waits for the gazetteer index, which can outlast the app's request timeout.
+    await page.request.get(`${stack.apiUrl}/geocode?q=Houston`, { timeout: 0 });
     await device.launch({ position: { lat: 40.7128, lon: -74.006 } });
     await savePlace(page, 'Family', 'Houston, TX');
 

@@ -8,7 +8,7 @@ export const scenes: Scene[] = [
     options: { baseMap: 'blank' },
     async run({ page, device, capture }) {
       await device.launch();
-      await savePlace(page, 'Grandparents on the north side', 'Houston, TX');
+      await savePlace(page, 'Grandparents on the north side');
       await enableNotifications(page);
       await capture('home');
 

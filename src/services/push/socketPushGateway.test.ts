@@ -163,3 +163,12 @@ test('a failed deletion is repeated until the server confirms it', async () => {
 
   expect(countRequests('DELETE /push/registration')).toBe(2);
 });
+
+test('a new token deletes the registration of the previous one', async () => {
+  const { gateway } = await createRegisteredGateway();
+
+  await gateway.register('new-device-token', [], 30, -90, OPTIONS);
+
+  const deletion = server.requests.find(request => request.route === 'DELETE /push/registration');
+  expect(deletion.headers['X-Device-Token']).toBe(TOKEN);
+});

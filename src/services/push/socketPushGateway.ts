@@ -66,6 +66,11 @@ export function createSocketPushGateway(dependencies: PushGatewayDependencies): 
   }
 
   async function activateRecord(record: PushRecord): Promise<void> {
+    const previousRecord = await storage.readRecord();
+    if (previousRecord && previousRecord.token !== record.token) {
+      // Otherwise the server would keep the previous token's coordinates.
+      await deleteRecord();
+    }
     await storage.writeRecord(record);
     try {
       await api.putRegistration(record.token, record.registration);
