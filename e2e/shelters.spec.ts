@@ -34,6 +34,15 @@ test('a pin opens its detail', async ({ page, device }) => {
   ).toBeVisible();
 });
 
+test('the list is still open after returning from a detail', async ({ page, device }) => {
+  await device.launch();
+
+  await getShelterRow(page, STANDBY_SHELTER).click();
+  await page.getByRole('button', { name: 'Back' }).click();
+
+  await expect(getShelterRow(page, PENDING_SHELTER)).toBeInViewport({ ratio: 1 });
+});
+
 test('a deep link opens the detail, and Back leads to the map', async ({ page, device, stack }) => {
   await device.launch({ initialUrl: await getShelterLink(stack, OPEN_SHELTER) });
   await expect(page.getByRole('heading', { name: OPEN_SHELTER })).toBeVisible();

@@ -1,3 +1,4 @@
+import { getDistanceMeters } from './coordinates';
 import { createPinClusterer, MAX_MARKER_COUNT } from './pinClusters';
 
 const BOUNDS = { south: 0, west: 0, north: 2, east: 2 };
@@ -33,4 +34,18 @@ test("a pin that overlaps the server's cluster adds to its count", () => {
     pins: [],
     clusters: [{ count: 41 }],
   });
+});
+
+test('pins at one position separate at the highest zoom', () => {
+  const source = {
+    pins: [
+      { lat: 1, lon: 1 },
+      { lat: 1, lon: 1 },
+    ],
+    clusters: [],
+  };
+
+  const [first, second] = createPinClusterer(source)(BOUNDS, 18).pins;
+
+  expect(getDistanceMeters(first, second)).toBeCloseTo(24.5, 0);
 });

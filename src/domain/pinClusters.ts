@@ -8,6 +8,9 @@ export const MAX_MARKER_COUNT = 150;
 
 const MAX_CLUSTER_ZOOM = 17;
 
+/** About 12 m, which separates two pins beyond MAX_CLUSTER_ZOOM. */
+const SPREAD_DEGREES = 0.00011;
+
 export interface ClusteredPins<Pin> {
   pins: Pin[];
   clusters: ShelterCluster[];
@@ -16,6 +19,29 @@ export interface ClusteredPins<Pin> {
 function toFeature<Properties>({ lat, lon }: Coordinates, properties: Properties) {
   const geometry = { type: 'Point' as const, coordinates: [lon, lat] };
   return { type: 'Feature' as const, geometry, properties };
+}
+
+/** Moves pins that share a position, such as two halls of one school, onto a ring around it. */
+function spreadCoincidentPins<Pin extends Coordinates>(pins: Pin[]): Pin[] {
+  const groupsByPosition = new Map<string, Pin[]>();
+  for (const pin of pins) {
+    const position = `${Math.round(pin.lat * 1e4)}:${Math.round(pin.lon * 1e4)}`;
+    const group = groupsByPosition.get(position) ?? [];
+    group.push(pin);
+    groupsByPosition.set(position, group);
+  }
+  return [...groupsByPosition.values()].flatMap(group =>
+    group.length === 1
+      ? group
+      : group.map((pin, index) => {
+          const angle = (2 * Math.PI * index) / group.length;
+          return {
+            ...pin,
+            lat: pin.lat + SPREAD_DEGREES * Math.sin(angle),
+            lon: pin.lon + SPREAD_DEGREES * Math.cos(angle),
+          };
+        }),
+  );
 }
 
 /**
@@ -34,7 +60,7 @@ export function createPinClusterer<Pin extends Coordinates>(
       total.count += count;
     },
   }).load([
-    ...source.pins.map(pin => toFeature(pin, { count: 1, pin })),
+    ...spreadCoincidentPins(source.pins).map(pin => toFeature(pin, { count: 1, pin })),
     ...source.clusters.map(cluster => toFeature(cluster, { count: cluster.count })),
   ]);
 

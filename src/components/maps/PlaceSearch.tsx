@@ -115,7 +115,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   input: {
     flex: 1,
     minWidth: 0,
-    minHeight: sizes.touchTarget,
+    alignSelf: 'stretch',
     paddingLeft: spacing.sm,
     paddingRight: 0,
     paddingVertical: 0,

@@ -28,6 +28,8 @@ function isAwayFromOrigin({ region, isFollowing }: MapCamera, origin: ListOrigin
 interface MapControlsProps {
   /** The height of the sheet that the controls sit above. */
   bottom: number;
+  /** Puts the buttons side by side. */
+  isCompact: boolean;
   camera: MapCamera;
   origin: ListOrigin | null;
   onSearchArea: () => void;
@@ -36,6 +38,7 @@ interface MapControlsProps {
 
 export function MapControls({
   bottom,
+  isCompact,
   camera,
   origin,
   onSearchArea,
@@ -47,13 +50,13 @@ export function MapControls({
   const isOnDevice = camera.isFollowing && origin?.kind === 'device';
 
   return (
-    <View style={[styles.controls, { bottom: bottom + spacing.md }]}>
+    <View style={[styles.controls, isCompact && styles.compact, { bottom: bottom + spacing.md }]}>
       <View style={styles.searchArea}>
         {isAwayFromOrigin(camera, origin) && (
           <Chip label={t('map.searchArea')} icon="magnify" isFloating onPress={onSearchArea} />
         )}
       </View>
-      <View style={styles.buttons}>
+      <View style={[styles.buttons, isCompact && styles.buttonRow]}>
         <IconButton
           icon="layers-outline"
           variant="floating"
@@ -87,5 +90,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
+  compact: { left: spacing.sm },
+  buttonRow: { flexDirection: 'row' },
   buttons: { gap: spacing.sm, pointerEvents: 'box-none' },
 });

@@ -23,7 +23,7 @@ import { NearestSheet } from './NearestSheet';
 import { QuickFilters } from './QuickFilters';
 import { ShelterMap } from './ShelterMap';
 import { useMapCamera } from './useMapCamera';
-import { useMapLayout } from './useMapLayout';
+import { SHEET_INDEX, useMapLayout } from './useMapLayout';
 
 export function MapScreen({ navigation }: TabScreenProps<'Map'>): ReactNode {
   const dispatch = useAppDispatch();
@@ -34,7 +34,7 @@ export function MapScreen({ navigation }: TabScreenProps<'Map'>): ReactNode {
   // An empty list shows the failure and its own Retry button.
   useRetryToast(nearest.list?.entries.length ? nearest.error : undefined, nearest.refetch);
 
-  const [sheetIndex, setSheetIndex] = useState(1);
+  const [sheetIndex, setSheetIndex] = useState(SHEET_INDEX.half);
   const layout = useMapLayout(sheetIndex);
   const camera = useMapCamera(
     origin,
@@ -51,6 +51,7 @@ export function MapScreen({ navigation }: TabScreenProps<'Map'>): ReactNode {
     } else {
       dispatch(placeSearched(place));
       camera.followOrigin();
+      setSheetIndex(SHEET_INDEX.half);
     }
   };
 
@@ -73,31 +74,32 @@ export function MapScreen({ navigation }: TabScreenProps<'Map'>): ReactNode {
         shouldFocus={origin === null && !isLocating}
         onSelect={showPlace}
       />
-      <View
-        style={[styles.overlay, { top: layout.overlayTop }]}
-        onLayout={layout.handleOverlayLayout}
-      >
-        <View style={styles.banner}>
+      <View style={[styles.overlay, { top: layout.overlayTop }]}>
+        <View style={styles.banner} onLayout={layout.handleBannerLayout}>
           <AlertBanner />
         </View>
-        <QuickFilters />
+        {!layout.isCompact && <QuickFilters />}
       </View>
       <MapControls
         bottom={layout.mapPadding.bottom}
+        isCompact={layout.isCompact}
         camera={camera}
         origin={origin}
         onSearchArea={() => dispatch(areaSearched(camera.region))}
         onRecenter={showDevice}
       />
-      <NearestSheet
-        origin={origin}
-        list={nearest.list}
-        snapPoints={layout.snapPoints}
-        index={sheetIndex}
-        onIndexChange={setSheetIndex}
-      >
-        <NearestList origin={origin} nearest={nearest} />
-      </NearestSheet>
+      {/* The sheet loses its position in a container without a size. */}
+      {layout.hasSize && (
+        <NearestSheet
+          origin={origin}
+          list={nearest.list}
+          snapPoints={layout.snapPoints}
+          index={sheetIndex}
+          onIndexChange={setSheetIndex}
+        >
+          <NearestList origin={origin} nearest={nearest} />
+        </NearestSheet>
+      )}
     </View>
   );
 }

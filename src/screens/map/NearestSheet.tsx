@@ -2,16 +2,15 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { useRef, type ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { ListOrigin } from '../../hooks/useListOrigin';
 import type { NearestList } from '../../hooks/useNearestShelters';
 import { createThemedStyles, radius, shadows, spacing } from '../../theme';
 import { NearestSheetHeader } from './NearestSheetHeader';
-
-const HALF_INDEX = 1;
-const EXPANDED_INDEX = 2;
+import { SHEET_INDEX } from './useMapLayout';
 
 function SheetBackground({ style }: BottomSheetBackgroundProps): ReactNode {
   return <View style={[style, useStyles().background]} />;
@@ -35,13 +34,12 @@ export function NearestSheet({
   children,
 }: NearestSheetProps): ReactNode {
   const styles = useStyles();
-  const sheetRef = useRef<BottomSheet>(null);
-  const isExpanded = index === EXPANDED_INDEX;
+  const isFocused = useIsFocused();
+  const isExpanded = index === SHEET_INDEX.expanded;
 
   return (
     <BottomSheet
-      ref={sheetRef}
-      index={HALF_INDEX}
+      index={index}
       snapPoints={snapPoints}
       animateOnMount={false}
       enableDynamicSizing={false}
@@ -50,13 +48,13 @@ export function NearestSheet({
       accessibilityLabel={null}
       handleComponent={null}
       backgroundComponent={SheetBackground}
-      onChange={onIndexChange}
+      onChange={nextIndex => isFocused && nextIndex >= 0 && onIndexChange(nextIndex)}
     >
       <NearestSheetHeader
         origin={origin}
         list={list}
         isExpanded={isExpanded}
-        onToggle={() => sheetRef.current?.snapToIndex(isExpanded ? HALF_INDEX : EXPANDED_INDEX)}
+        onToggle={() => onIndexChange(isExpanded ? SHEET_INDEX.half : SHEET_INDEX.expanded)}
       />
       <BottomSheetScrollView
         keyboardShouldPersistTaps="handled"

@@ -5,49 +5,60 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { MapPadding } from '../../services/mapView';
 import { sizes, spacing } from '../../theme';
 
-const COLLAPSED_SHEET_HEIGHT = 80;
+export const SHEET_INDEX = { collapsed: 0, half: 1, expanded: 2 };
+
+const COLLAPSED_SHEET_HEIGHT = 76;
 const HALF_SHEET_FRACTION = 0.44;
 
+/** The height of the two stacked map buttons with their margins. */
+const MIN_MAP_HEIGHT = 120;
+
 export interface MapLayout {
-  height: number;
+  /** False while the screen has no size because another one covers it. */
+  hasSize: boolean;
   searchTop: number;
   /** Where the banner and the chips start, below the search field. */
   overlayTop: number;
-  /** The heights of the collapsed, half and expanded sheet. */
+  /** Too little of the map is visible for the quick filters and for stacked buttons. */
+  isCompact: boolean;
+  /** The sheet's height at each SHEET_INDEX. */
   snapPoints: number[];
   /** Keeps the user's position and the map's attribution clear of the overlays and the sheet. */
   mapPadding: MapPadding;
   handleScreenLayout(event: LayoutChangeEvent): void;
-  handleOverlayLayout(event: LayoutChangeEvent): void;
+  handleBannerLayout(event: LayoutChangeEvent): void;
 }
 
 export function useMapLayout(sheetIndex: number): MapLayout {
   const insets = useSafeAreaInsets();
-  const windowSize = useWindowDimensions();
-  const [height, setHeight] = useState(windowSize.height);
-  const [overlayHeight, setOverlayHeight] = useState<number>(sizes.touchTarget);
+  const { height: windowHeight, fontScale } = useWindowDimensions();
+  const [{ height, hasSize }, setSize] = useState({ height: windowHeight, hasSize: true });
+  const [bannerHeight, setBannerHeight] = useState(0);
 
   const searchTop = insets.top + spacing.sm;
   const overlayTop = searchTop + sizes.control + 2;
-  const collapsedHeight = COLLAPSED_SHEET_HEIGHT * Math.min(1.5, windowSize.fontScale);
+  const collapsedHeight = COLLAPSED_SHEET_HEIGHT * Math.min(1.5, Math.max(1, fontScale));
   const halfHeight = Math.round(height * HALF_SHEET_FRACTION);
   const expandedHeight = height - overlayTop - spacing.sm;
-  const top = overlayTop + overlayHeight;
-  const bottom = sheetIndex === 0 ? collapsedHeight : halfHeight;
+  const bottom = sheetIndex === SHEET_INDEX.collapsed ? collapsedHeight : halfHeight;
+
+  const chipsHeight = sizes.touchTarget * Math.min(1.5, Math.max(1, fontScale));
+  const isCompact = height - bottom - overlayTop - bannerHeight - chipsHeight < MIN_MAP_HEIGHT;
+  const top = overlayTop + bannerHeight + (isCompact ? 0 : chipsHeight);
 
   return {
-    height,
+    hasSize,
     searchTop,
     overlayTop,
+    isCompact,
     snapPoints: useMemo(
       () => [collapsedHeight, halfHeight, expandedHeight],
       [collapsedHeight, halfHeight, expandedHeight],
     ),
     mapPadding: useMemo(() => ({ top, right: 0, bottom, left: 0 }), [top, bottom]),
-    // A screen that another one covers can measure as empty.
     handleScreenLayout: ({ nativeEvent: { layout } }) =>
-      layout.height > 0 && setHeight(layout.height),
-    handleOverlayLayout: ({ nativeEvent: { layout } }) =>
-      layout.height > 0 && setOverlayHeight(layout.height),
+      setSize({ height: layout.height || height, hasSize: layout.height > 0 }),
+    handleBannerLayout: ({ nativeEvent: { layout } }) =>
+      setBannerHeight(layout.height || bannerHeight),
   };
 }

@@ -1,0 +1,47 @@
+import { createFakeStorage } from '../../tests/fakes/core';
+import storedStateV1 from '../../tests/fixtures/storedState.v1.json';
+import { createTestStore } from '../../tests/renderApp';
+import { ShelterCacheStorage } from './shelterCache/ShelterCacheStorage';
+
+// Every later version of the app must open this fixture. Add a migration instead of editing it.
+
+const DRAFT = { stepIndex: 3, values: { name: 'Test hall' }, media: [{ fileName: 'media-1.jpg' }] };
+const GO_BAG = { packedEssentialIds: ['water'], customItems: [{ label: 'Inhaler', done: true }] };
+
+async function restoreState(entries) {
+  const { store } = await createTestStore({ services: { storage: createFakeStorage(entries) } });
+  return store.getState();
+}
+
+test('opens the state that version 1 stored', async () => {
+  expect(await restoreState(storedStateV1)).toMatchObject({
+    preferences: { themeMode: 'dark', distanceUnit: 'km', language: 'es' },
+    location: { position: { lat: 21.3069 } },
+    map: { stylePreference: 'satellite', lastSearchedPlace: { label: 'Hilo, HI' } },
+    savedPlaces: { places: [{ label: 'Home' }] },
+    notifications: { hazards: ['flood'] },
+    contributions: { draft: DRAFT },
+    goBag: GO_BAG,
+  });
+});
+
+test('opens the shelter cache that version 1 stored', async () => {
+  const { areasByKey, sheltersById } = await new ShelterCacheStorage(
+    createFakeStorage(storedStateV1),
+  ).read();
+
+  expect(Object.keys(areasByKey)).toEqual(['home']);
+  expect(Object.values(sheltersById)).toMatchObject([{ name: 'Test school' }]);
+});
+
+test('the draft and the checklist survive the corruption of every other entry', async () => {
+  const entries = Object.entries(storedStateV1).map(([key, value]) => [
+    key,
+    ['persist:contributions', 'persist:goBag'].includes(key) ? value : value.slice(0, 20),
+  ]);
+
+  expect(await restoreState(Object.fromEntries(entries))).toMatchObject({
+    contributions: { draft: DRAFT },
+    goBag: GO_BAG,
+  });
+});
