@@ -1,30 +1,62 @@
 //! Conversions between GeoJSON and areas.
 
-use geo::{CoordsIter, Geometry, MultiPolygon, Polygon};
+use geo::{LineString, MultiPolygon, Polygon};
+use serde::Deserialize;
+
+type Ring = Vec<[f64; 2]>;
+
+/// Declared here because the geojson crate panics on a position with one number.
+#[derive(Deserialize)]
+#[serde(tag = "type")]
+enum Geometry {
+    Polygon {
+        coordinates: Vec<Ring>,
+    },
+    MultiPolygon {
+        coordinates: Vec<Vec<Ring>>,
+    },
+    #[serde(rename = "GeometryCollection")]
+    Collection {
+        geometries: Vec<Geometry>,
+    },
+    #[serde(other)]
+    Other,
+}
 
 /// Returns the polygons of a GeoJSON geometry, or `None` if it is invalid or has none.
 pub fn parse_area(geojson: &str) -> Option<MultiPolygon> {
-    let geometry: geojson::Geometry = serde_json::from_str(geojson).ok()?;
-    let area = MultiPolygon(collect_polygons(geometry.try_into().ok()?));
-    let has_valid_rings = area.iter().all(|polygon| {
-        let mut rings = std::iter::once(polygon.exterior()).chain(polygon.interiors());
-        rings.all(|ring| ring.coords_count() >= 4)
-    });
-    let is_in_range = area
-        .coords_iter()
-        .all(|coord| coord.x.abs() <= 180.0 && coord.y.abs() <= 90.0);
-    (!area.0.is_empty() && has_valid_rings && is_in_range).then_some(area)
+    let polygons = collect_polygons(serde_json::from_str(geojson).ok()?);
+    let area: MultiPolygon = polygons
+        .into_iter()
+        .map(build_polygon)
+        .collect::<Option<_>>()?;
+    (!area.0.is_empty()).then_some(area)
 }
 
-fn collect_polygons(geometry: Geometry) -> Vec<Polygon> {
+fn collect_polygons(geometry: Geometry) -> Vec<Vec<Ring>> {
     match geometry {
-        Geometry::Polygon(polygon) => vec![polygon],
-        Geometry::MultiPolygon(polygons) => polygons.0,
-        Geometry::GeometryCollection(members) => {
-            members.into_iter().flat_map(collect_polygons).collect()
+        Geometry::Polygon { coordinates } => vec![coordinates],
+        Geometry::MultiPolygon { coordinates } => coordinates,
+        Geometry::Collection { geometries } => {
+            geometries.into_iter().flat_map(collect_polygons).collect()
         }
-        _ => Vec::new(),
+        Geometry::Other => Vec::new(),
     }
+}
+
+fn build_polygon(rings: Vec<Ring>) -> Option<Polygon> {
+    let mut rings = rings.into_iter().map(build_ring);
+    let exterior = rings.next()??;
+    Some(Polygon::new(exterior, rings.collect::<Option<_>>()?))
+}
+
+fn build_ring(positions: Ring) -> Option<LineString> {
+    let is_in_range = positions
+        .iter()
+        .all(|[lon, lat]| lon.abs() <= 180.0 && lat.abs() <= 90.0);
+    let mut ring = LineString::from(positions);
+    ring.close();
+    (is_in_range && ring.0.len() >= 4).then_some(ring)
 }
 
 pub fn format_area(area: &MultiPolygon) -> String {

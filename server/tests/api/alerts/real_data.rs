@@ -93,10 +93,22 @@ fn read_seeded_places() -> Vec<Place> {
         .collect()
 }
 
-fn list_zone_keys(alert: &AlertBuilder) -> impl Iterator<Item = &str> {
-    let urls = alert.0["properties"]["affectedZones"].as_array().unwrap();
-    urls.iter()
-        .map(|url| url.as_str().unwrap().split_once("/zones/").unwrap().1)
+/// The shapes of the alert's zones, or of its SAME counties if no zone has one.
+fn list_zone_shapes<'a>(alert: &AlertBuilder, zones: &'a HashMap<String, Value>) -> Vec<&'a Value> {
+    let properties = &alert.0["properties"];
+    let read_strings = |list: &Value| serde_json::from_value::<Vec<String>>(list.clone()).unwrap();
+    let zone_shapes: Vec<_> = read_strings(&properties["affectedZones"])
+        .iter()
+        .filter_map(|url| zones.get(url.split_once("/zones/")?.1))
+        .collect();
+    if !zone_shapes.is_empty() {
+        return zone_shapes;
+    }
+    let state = &properties["geocode"]["UGC"][0].as_str().unwrap()[..2];
+    read_strings(&properties["geocode"]["SAME"])
+        .iter()
+        .filter_map(|code| zones.get(&format!("county/{state}C{}", &code[3..])))
+        .collect()
 }
 
 struct ExpectedArea {
@@ -121,12 +133,7 @@ fn list_expected_areas(alert: &AlertBuilder, zones: &HashMap<String, Value>) -> 
         return Vec::new();
     }
     let (geometries, margin): (Vec<&Value>, f64) = match &alert.0["geometry"] {
-        Value::Null => (
-            list_zone_keys(alert)
-                .filter_map(|key| zones.get(key))
-                .collect(),
-            ZONE_MARGIN_DEGREES,
-        ),
+        Value::Null => (list_zone_shapes(alert, zones), ZONE_MARGIN_DEGREES),
         polygon => (vec![polygon], 0.0),
     };
     let build_area = |shape: Geometry| {
