@@ -9,6 +9,8 @@ CREATE TYPE alert_message_kind AS ENUM ('active', 'all_clear', 'upgrade');
 -- The state of the national poll.
 CREATE TABLE alert_feed (
     is_singleton boolean PRIMARY KEY DEFAULT true CHECK (is_singleton),
+    polled_at timestamptz,
+    -- The last successful poll for which every zone shape was also stored.
     checked_at timestamptz,
     next_poll_at timestamptz NOT NULL DEFAULT now(),
     failure_count integer NOT NULL DEFAULT 0

@@ -15,9 +15,11 @@ const MAX_BACKOFF_INTERVAL_COUNT: f64 = 3.0;
 
 #[derive(Clone, Copy)]
 pub struct FeedStatus {
+    /// The last successful poll for which every zone shape was also stored.
     pub checked_at: Option<DateTime<Utc>>,
-    /// The poll is recent and the shape of every zone that it names is stored.
-    pub is_complete: bool,
+    pub is_stale: bool,
+    /// Routine for a few seconds after an alert names a new zone.
+    pub has_pending_zones: bool,
 }
 
 pub async fn get_feed_status(pool: &PgPool, poll_interval: Duration) -> sqlx::Result<FeedStatus> {
@@ -25,9 +27,9 @@ pub async fn get_feed_status(pool: &PgPool, poll_interval: Duration) -> sqlx::Re
     sqlx::query_as!(
         FeedStatus,
         r#"SELECT checked_at,
-                  coalesce(checked_at > now() - make_interval(secs => $1), false)
-                      AND failure_count < $2
-                      AND NOT EXISTS (SELECT FROM active_alerts WHERE has_pending_zones) AS "is_complete!"
+                  coalesce(checked_at < now() - make_interval(secs => $1), true)
+                      OR failure_count >= $2 AS "is_stale!",
+                  checked_at IS DISTINCT FROM polled_at AS "has_pending_zones!"
            FROM alert_feed"#,
         max_age.as_secs_f64(),
         STALE_FAILURE_COUNT,
@@ -42,10 +44,21 @@ pub async fn is_poll_due(pool: &PgPool) -> sqlx::Result<bool> {
         .await
 }
 
-pub async fn record_poll_success(connection: &mut PgConnection) -> sqlx::Result<()> {
-    sqlx::query!("UPDATE alert_feed SET checked_at = now(), failure_count = 0")
-        .execute(connection)
+pub async fn record_poll_success(transaction: &mut PgConnection) -> sqlx::Result<()> {
+    sqlx::query!("UPDATE alert_feed SET polled_at = now(), failure_count = 0")
+        .execute(&mut *transaction)
         .await?;
+    advance_check_time(transaction).await
+}
+
+/// Counts the last poll as a complete check unless a zone shape is still missing.
+pub async fn advance_check_time(connection: &mut PgConnection) -> sqlx::Result<()> {
+    sqlx::query!(
+        "UPDATE alert_feed SET checked_at = polled_at
+         WHERE NOT EXISTS (SELECT FROM active_alerts WHERE has_pending_zones)"
+    )
+    .execute(connection)
+    .await?;
     Ok(())
 }
 

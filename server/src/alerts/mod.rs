@@ -32,7 +32,7 @@ pub use service::AlertService;
 #[derive(Debug, Serialize, Deserialize)]
 #[serde(tag = "type", rename_all = "camelCase")]
 pub enum AlertEvent {
-    /// An alert was added or ended, or its area changed.
+    /// An alert was added or ended, its area changed, or the feed is or was stale.
     AlertsChanged,
 }
 

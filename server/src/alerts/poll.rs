@@ -24,13 +24,23 @@ pub async fn poll_alerts(
     if !feed_status::is_poll_due(pool).await? {
         return Ok(());
     }
-    let listed_ids = match ingest_national_feed(client, pool).await {
-        Ok(listed_ids) => listed_ids,
-        Err(error) => {
-            feed_status::record_poll_failure(pool, poll_interval).await?;
-            return Err(error);
-        }
-    };
+    let was_stale = feed_status::get_feed_status(pool, poll_interval)
+        .await?
+        .is_stale;
+    let result = ingest_national_feed(client, pool).await;
+    if result.is_err() {
+        feed_status::record_poll_failure(pool, poll_interval).await?;
+    }
+    // Open apps must learn of an outage and of its end without waiting for their next refresh.
+    if was_stale
+        || feed_status::get_feed_status(pool, poll_interval)
+            .await?
+            .is_stale
+    {
+        publish_event(pool, &AlertEvent::AlertsChanged).await?;
+    }
+
+    let listed_ids = result?;
     if has_unlisted_alert(pool, &listed_ids).await? {
         ingest_cancellations(client, pool).await?;
     }

@@ -13,11 +13,12 @@ use super::feed_status::{FeedStatus, get_feed_status};
 use super::model::AlertList;
 use super::nws::NwsClient;
 use super::point_fallback::PointFallback;
-use super::{jobs, queries};
+use super::{AlertEvent, jobs, queries};
 use crate::context::Context;
 use crate::error::{ApiError, ApiResult};
+use crate::events::Subscription;
 
-const STATUS_CACHE_DURATION: Duration = Duration::from_millis(250);
+const STATUS_CACHE_DURATION: Duration = Duration::from_secs(1);
 
 pub struct AlertService {
     pool: PgPool,
@@ -31,20 +32,25 @@ impl AlertService {
         let client = NwsClient::new(&context.config.alerts)?;
         let poll_interval = context.config.alerts.get_poll_interval();
         jobs::start_jobs(context, &client);
+        let status_cache = Cache::builder().time_to_live(STATUS_CACHE_DURATION).build();
+        context.spawn_until_shutdown(invalidate_on_change(
+            context.events.subscribe(),
+            status_cache.clone(),
+        ));
         Ok(web::Data::new(Self {
             pool: context.pools.priority_reads.clone(),
             poll_interval,
-            status_cache: Cache::builder().time_to_live(STATUS_CACHE_DURATION).build(),
+            status_cache,
             fallback: PointFallback::new(client, context.pools.jobs.clone(), poll_interval),
         }))
     }
 
     pub(super) async fn list_alerts(&self, point: Point) -> ApiResult<AlertList> {
         let status = self.get_status().await?;
-        let answer = if status.is_complete {
-            None
-        } else {
+        let answer = if status.is_stale || status.has_pending_zones {
             self.fallback.query_point(point).await
+        } else {
+            None
         };
         let extra_ids = answer.as_ref().map_or(&[][..], |answer| &answer.alert_ids);
         let ids = queries::list_active_ids(&self.pool, point, extra_ids).await?;
@@ -54,7 +60,7 @@ impl AlertService {
                 .as_ref()
                 .map(|answer| answer.checked_at)
                 .or(status.checked_at),
-            stale: !status.is_complete && answer.is_none(),
+            stale: status.is_stale && answer.is_none(),
         })
     }
 
@@ -67,5 +73,12 @@ impl AlertService {
                 tracing::warn!("cannot read the feed status: {error}");
                 ApiError::unavailable("the database is unavailable")
             })
+    }
+}
+
+async fn invalidate_on_change(mut events: Subscription, status_cache: Cache<(), FeedStatus>) {
+    loop {
+        events.receive::<AlertEvent>().await;
+        status_cache.invalidate_all();
     }
 }

@@ -8,6 +8,7 @@ use sqlx::PgPool;
 
 use super::AlertEvent;
 use super::areas::rebuild_areas;
+use super::feed_status::advance_check_time;
 use super::geometry::format_area;
 use super::ingest::lock_alerts;
 use super::nws::NwsClient;
@@ -104,6 +105,7 @@ async fn store_zones(
     .fetch_all(&mut *transaction)
     .await?;
     rebuild_areas(&mut transaction, &alert_ids).await?;
+    advance_check_time(&mut transaction).await?;
     publish_event(&mut *transaction, &AlertEvent::AlertsChanged).await?;
     Ok(transaction.commit().await?)
 }

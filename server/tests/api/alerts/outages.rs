@@ -7,6 +7,7 @@ use wiremock::ResponseTemplate;
 use super::fixtures::*;
 use super::scenario::{Scenario, create_deployment, get_alert_list, query_count, set_alerts};
 use crate::support::nws::build_feed_response;
+use crate::support::socket::TestSocket;
 use crate::support::{ApiClient, Deployment, TestApp, wait_for, wait_until};
 
 async fn wait_for_list(client: &ApiClient, is_stale: bool) -> Value {
@@ -121,11 +122,12 @@ async fn the_list_is_stale_until_a_failing_zone_loads() {
     );
     let app = deployment.spawn_app().await;
 
-    let list = wait_for("a successful poll", async || {
-        Some(get_alert_list(&app, HOUSTON).await).filter(|list| !list["checkedAt"].is_null())
+    let pool = &app.pool;
+    wait_until("the alert", async || {
+        query_count(pool, "SELECT count(*) FROM alerts").await == 1
     })
     .await;
-    assert_eq!(list["stale"], true);
+    assert_eq!(get_alert_list(&app, HOUSTON).await["stale"], true);
 
     nws.lock_state()
         .set_zone(HARRIS_COUNTY, &build_rectangle(HARRIS_BOUNDS));
@@ -133,6 +135,42 @@ async fn the_list_is_stale_until_a_failing_zone_loads() {
         wait_for_list(&app, false).await["items"][0]["id"],
         watch.get_id()
     );
+}
+
+#[tokio::test]
+async fn a_zone_that_keeps_failing_makes_a_current_list_stale() {
+    let scenario = Scenario::start().await;
+    wait_for_list(&scenario.app, false).await;
+    let zone_path = format!("/zones/{HARRIS_COUNTY}");
+
+    scenario
+        .nws
+        .lock_state()
+        .resources
+        .insert(zone_path, ResponseTemplate::new(500));
+    set_alerts(&scenario.nws, &[&AlertBuilder::new("Flood Watch")]);
+
+    assert_eq!(wait_for_list(&scenario.app, true).await["items"], json!([]));
+}
+
+#[tokio::test]
+async fn sockets_are_told_when_an_outage_begins_and_when_it_ends() {
+    let scenario = Scenario::start().await;
+    scenario.wait_for_poll().await;
+    let mut socket = TestSocket::connect(&scenario.app).await.unwrap();
+
+    for (response, is_stale) in [
+        (ResponseTemplate::new(503), true),
+        (build_feed_response(&[]), false),
+    ] {
+        scenario.nws.lock_state().national = response;
+
+        wait_until("a hint with the new state", async || {
+            socket.receive_message("alertsChanged").await;
+            get_alert_list(&scenario.app, HOUSTON).await["stale"] == is_stale
+        })
+        .await;
+    }
 }
 
 #[tokio::test]
