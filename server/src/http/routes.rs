@@ -9,8 +9,6 @@ use crate::{
 pub fn register_routes(routes: &mut ServiceConfig) {
     routes
         .service(super::health::get_health)
-        // Before `shelters`, whose `/shelters/{id}` would match a literal path such as `/shelters/duplicates`.
-        .configure(contributions::register_routes)
         .configure(shelters::register_routes)
         .configure(alerts::register_routes)
         .configure(geocoding::register_routes)
@@ -20,6 +18,7 @@ pub fn register_routes(routes: &mut ServiceConfig) {
         .configure(tips::register_routes)
         .configure(accounts::register_routes)
         .configure(media::register_routes)
+        .configure(contributions::register_routes)
         .configure(ratings::register_routes)
         .configure(reports::register_routes)
         .configure(feed::register_routes)
