@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
 import { DISPLAY_NAME_LENGTH, displayNameSchema } from '../../domain/displayName';
@@ -47,7 +48,14 @@ export function DisplayNameSheet({
       isVisible
       title={title}
       onClose={onClose}
-      footer={<Button label={submitLabel} isLoading={isSubmitting} onPress={submitName} />}
+      footer={
+        <Button
+          label={submitLabel}
+          isLoading={isSubmitting}
+          onPress={submitName}
+          style={styles.submit}
+        />
+      }
     >
       <TextField
         label={t('displayName.label')}
@@ -66,3 +74,7 @@ export function DisplayNameSheet({
     </ModalSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  submit: { flexGrow: 1 },
+});
