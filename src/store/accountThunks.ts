@@ -1,7 +1,9 @@
 import { generatedApi, type Issuer } from '../api/generated/api';
 import type { AppThunk } from './createAppStore';
+import { discardLocalContributions } from './localMedia';
 import {
   accountReceived,
+  selectCurrentUser,
   selectSessionToken,
   sessionEnded,
   sessionStarted,
@@ -93,8 +95,12 @@ export function signOut(): AppThunk<Promise<void>> {
 }
 
 export function deleteAccount(): AppThunk<Promise<void>> {
-  return async dispatch => {
+  return async (dispatch, getState) => {
+    const user = selectCurrentUser(getState());
     await dispatch(endpoints.deleteAccount.initiate(undefined, UNTRACKED)).unwrap();
     dispatch(forgetAccount());
+    if (user !== null) {
+      dispatch(discardLocalContributions(user.id));
+    }
   };
 }
