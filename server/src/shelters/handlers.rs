@@ -76,7 +76,7 @@ pub async fn list_nearest_shelters(
         .into_iter()
         .map(|(distance, shelter)| NearestShelter {
             summary: shelter.summary,
-            distance_meters: distance.round() as u32,
+            distance_meters: distance.to_meters().round() as u32,
         });
     Ok(web::Json(NearestShelterList {
         items: items.collect(),

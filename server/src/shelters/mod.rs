@@ -1,6 +1,7 @@
 //! Public reads of shelters. Every row comes from PostgreSQL on each request, so a write through
 //! one replica is visible at once through all of them.
 
+mod chord;
 mod clusters;
 pub mod errors;
 mod filter;

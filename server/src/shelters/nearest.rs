@@ -4,6 +4,7 @@ use serde::{Deserialize, Serialize};
 use sqlx::PgPool;
 use uuid::Uuid;
 
+use super::chord::Chord;
 use super::filter::ShelterFilter;
 use super::queries::{Circle, SortKey, list_nearest};
 use super::responses::Shelter;
@@ -26,8 +27,8 @@ pub struct NearestSearch<'a> {
 }
 
 pub struct NearestPage {
-    /// With their distances in meters, ascending.
-    pub shelters: Vec<(f64, Shelter)>,
+    /// With their distances, ascending.
+    pub shelters: Vec<(Chord, Shelter)>,
     pub radius_km: f64,
     pub next_cursor: Option<String>,
 }
@@ -54,7 +55,7 @@ pub async fn find_nearest_page(
             pool,
             search,
             radius_km,
-            Some((f64::from_bits(distance_bits), id)),
+            Some((Chord(f64::from_bits(distance_bits)), id)),
         )
         .await;
     }
@@ -97,7 +98,7 @@ async fn fetch_page(
         .map(|(distance, shelter)| {
             encode_cursor(&Cursor {
                 radius_km,
-                distance_bits: distance.to_bits(),
+                distance_bits: distance.0.to_bits(),
                 id: shelter.summary.id,
             })
         });

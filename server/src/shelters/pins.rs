@@ -74,9 +74,14 @@ async fn query_pins(
                    operating_status, operating_status_confirmed_at, occupancy, capacity
                ) AS "operating_status!: _"
            FROM unnest($1::float8[], $2::float8[], $3::float8[], $4::float8[])
-               AS area (south, west, north, east)
-           JOIN shelters ON lat BETWEEN south AND north AND lon BETWEEN west AND east
-           WHERE matches_shelter_filter(shelters, $5, $6, $7, $8, $9, $10)
+               AS area (south, west, north, east),
+               -- OFFSET 0 keeps this an index scan per area; as a join it becomes a table scan.
+               LATERAL (
+                   SELECT * FROM shelters
+                   WHERE lat BETWEEN south AND north AND lon BETWEEN west AND east
+                     AND matches_shelter_filter(shelters, $5, $6, $7, $8, $9, $10)
+                   OFFSET 0
+               ) AS pin
            LIMIT $11"#,
         &list_edges(|area| area.south),
         &list_edges(|area| area.west),

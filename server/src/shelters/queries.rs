@@ -4,14 +4,15 @@ use chrono::{DateTime, Utc};
 use sqlx::PgExecutor;
 use uuid::Uuid;
 
+use super::chord::Chord;
 use super::filter::ShelterFilter;
 use super::model::{
     Accommodation, Category, Hazard, OperatingStatus, OperatingStatusSource, ShelterStatus,
 };
 use super::responses::{Shelter, ShelterSummary};
 
-/// A shelter's sort key in the nearest list: its distance in meters, then its id.
-pub type SortKey = (f64, Uuid);
+/// A shelter's sort key in the nearest list: its distance, then its id.
+pub type SortKey = (Chord, Uuid);
 
 pub struct Circle {
     pub lat: f64,
@@ -30,22 +31,22 @@ pub async fn find_shelter(
     Ok(row.map(Shelter::from))
 }
 
-/// The first `limit` public shelters that sort after `after`, with their distances in meters.
+/// The first `limit` public shelters that sort after `after`, with their distances.
 pub async fn list_nearest(
     executor: impl PgExecutor<'_>,
     circle: &Circle,
     filter: &ShelterFilter,
     after: Option<SortKey>,
     limit: usize,
-) -> sqlx::Result<Vec<(f64, Shelter)>> {
-    let (after_distance, after_id) = after.unzip();
+) -> sqlx::Result<Vec<(Chord, Shelter)>> {
+    let (after_chord, after_id) = after.map(|(chord, id)| (chord.0, id)).unzip();
     let mut rows = sqlx::query_file_as!(
         ShelterRow,
         "src/shelters/sql/list_nearest.sql",
         circle.lat,
         circle.lon,
-        circle.radius_km * 1000.0,
-        after_distance,
+        Chord::from_meters(circle.radius_km * 1000.0).0,
+        after_chord,
         after_id,
         filter.get_hazards() as _,
         filter.get_tags(),
@@ -58,14 +59,14 @@ pub async fn list_nearest(
     .fetch_all(executor)
     .await?;
     rows.sort_by(|left, right| {
-        left.distance_meters
-            .total_cmp(&right.distance_meters)
+        left.chord
+            .total_cmp(&right.chord)
             .then(left.id.cmp(&right.id))
     });
     Ok(rows
         .into_iter()
         .take(limit)
-        .map(|row| (row.distance_meters, row.into()))
+        .map(|row| (Chord(row.chord), row.into()))
         .collect())
 }
 
@@ -102,7 +103,7 @@ struct ShelterRow {
     source: Option<String>,
     created_at: DateTime<Utc>,
     updated_at: DateTime<Utc>,
-    distance_meters: f64,
+    chord: f64,
 }
 
 impl From<ShelterRow> for Shelter {

@@ -7,6 +7,6 @@ SELECT id, owner_id, name, description, lat, lon, address, phone, category AS "c
     operating_status AS "reported_operating_status: _",
     operating_status_source AS "operating_status_source: _", operating_status_confirmed_at,
     rating_avg, rating_count, source, created_at, updated_at,
-    0::float8 AS "distance_meters!"
+    0::float8 AS "chord!"
 FROM shelters
 WHERE id = $1

@@ -74,6 +74,34 @@ async fn results_equal_brute_force_haversine_around_the_pole() {
 }
 
 #[tokio::test]
+async fn no_query_position_fails_the_index_scan() {
+    let app = TestApp::spawn().await;
+    for _ in 0..5 {
+        build_shelter("Same position", 0.0).insert(&app.pool).await;
+    }
+    let lats = [-90.0, -DEFAULT_LAT, 0.0, DEFAULT_LAT, 90.0];
+    let lons = [-180.0, DEFAULT_LON, 0.0, DEFAULT_LON + 180.0, 180.0];
+
+    for (lat, lon) in lats.into_iter().cartesian_product(lons) {
+        let body = app
+            .get(&format!("/shelters/area?lat={lat}&lon={lon}"))
+            .expect_status(200)
+            .await;
+
+        let expected_count = if (lat, lon) == (DEFAULT_LAT, DEFAULT_LON) {
+            5
+        } else {
+            0
+        };
+        assert_eq!(
+            list_names(&body["items"]).len(),
+            expected_count,
+            "from {lat}, {lon}"
+        );
+    }
+}
+
+#[tokio::test]
 async fn acceptance_check_1_an_empty_database_gives_an_empty_list() {
     let app = TestApp::spawn().await;
 
