@@ -1,4 +1,5 @@
 import polyline from '@mapbox/polyline';
+import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 
 import type { Alert } from '../api/generated/api';
 import type { Coordinates, MapRegion } from './coordinates';
@@ -42,4 +43,12 @@ export function getAreaRegion(polygons: Pick<AreaPolygon, 'outline'>[]): MapRegi
     latDelta: lat.span * REGION_MARGIN_FACTOR,
     lonDelta: lon.span * REGION_MARGIN_FACTOR,
   };
+}
+
+/** Returns a function that tests whether a point is in the area of any of `alerts`. */
+export function createAreaTest(alerts: Pick<Alert, 'area'>[]): (point: Coordinates) => boolean {
+  const coordinates = alerts
+    .flatMap(alert => alert.area)
+    .map(rings => rings.map(ring => polyline.decode(ring).map(([lat, lon]) => [lon, lat])));
+  return ({ lat, lon }) => booleanPointInPolygon([lon, lat], { type: 'MultiPolygon', coordinates });
 }

@@ -1,12 +1,11 @@
-import { useEffect, useEffectEvent } from 'react';
-
 import { isApiError } from '../api/apiError';
 import { useGetAlertQuery, type Alert } from '../api/generated/api';
 import { isAlertExpired } from '../domain/alertCheck';
 import { useAppSelector } from '../store/hooks';
-import { selectAlertCache, selectCachedAlert } from '../store/slices/alertCacheSlice';
+import { selectCachedAlert } from '../store/slices/alertCacheSlice';
 import { useIsOnline } from './useIsOnline';
 import { useNow } from './useNow';
+import { useRefetchWithAlerts } from './useRefetchWithAlerts';
 
 export interface AlertDetailState {
   /** The latest version of the alert, whose id may differ from the requested one. */
@@ -24,14 +23,11 @@ export function useAlertDetail(alertId: string): AlertDetailState {
   const now = useNow();
   const isOnline = useIsOnline();
   const cachedAlert = useAppSelector(state => selectCachedAlert(state, alertId));
-  const snapshots = useAppSelector(state => selectAlertCache(state).snapshotsByLocationId);
   const { currentData, error, isFetching, refetch } = useGetAlertQuery(
     { id: alertId },
     { refetchOnMountOrArgChange: true },
   );
-
-  const refetchAlert = useEffectEvent(() => void refetch());
-  useEffect(() => refetchAlert(), [snapshots]);
+  useRefetchWithAlerts(refetch);
 
   const alert = currentData?.alert ?? cachedAlert;
   const isNotFound = isApiError(error) && error.status === 404;

@@ -2,7 +2,8 @@ import type { Urgency } from '../api/generated/api';
 
 /** The screen that a press on a notification opens. */
 export interface NotificationTarget {
-  type: 'alert' | 'shelter';
+  type: 'alert' | 'destination';
+  /** The id of the alert or of the destination shelter. */
   id: string;
 }
 

@@ -2,9 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
 import { useServices } from '../../services/ServicesContext';
+import { useAppDispatch } from '../../store/hooks';
+import { searchCleared } from '../../store/slices/mapSlice';
 
-/** Opens the alert or the shelter that a pressed notification is about. */
+/** Opens a pressed notification's alert or, for a destination, the map that offers the backup. */
 export function useNotificationPresses(): void {
+  const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const { notifications } = useServices();
 
@@ -14,9 +17,10 @@ export function useNotificationPresses(): void {
         if (type === 'alert') {
           navigation.navigate('AlertDetail', { alertId: id });
         } else {
-          navigation.navigate('ShelterDetail', { shelterId: id });
+          dispatch(searchCleared());
+          navigation.navigate('Tabs', { screen: 'Map' }, { pop: true });
         }
       }),
-    [navigation, notifications],
+    [dispatch, navigation, notifications],
   );
 }

@@ -12,6 +12,7 @@ import {
   selectAlertHazards,
   selectDeviceToken,
 } from '../../store/slices/notificationsSlice';
+import { selectDestination } from '../../store/slices/tripSlice';
 
 /** Combines a series of taps on hazards into one request. */
 const DEBOUNCE_DELAY_MS = 300;
@@ -25,6 +26,7 @@ function useRegistrationUpdate(): () => Promise<void> {
   const hazards = useAppSelector(selectAlertHazards);
   const deviceLocation = useAppSelector(selectWatchedDeviceLocation);
   const places = useAppSelector(selectWatchedPlaces);
+  const destinationShelterId = useAppSelector(selectDestination)?.shelterId ?? null;
 
   return useCallback(() => {
     if (token === null) {
@@ -37,9 +39,9 @@ function useRegistrationUpdate(): () => Promise<void> {
     return pushGateway.register(token, hazards, position?.lat ?? null, position?.lon ?? null, {
       language,
       savedPlaces,
-      destinationShelterId: null,
+      destinationShelterId,
     });
-  }, [deviceLocation, hazards, language, places, pushGateway, token]);
+  }, [destinationShelterId, deviceLocation, hazards, language, places, pushGateway, token]);
 }
 
 /** Keeps the server's registration equal to the settings, and retries until it is. */

@@ -1,3 +1,18 @@
-export type GuidanceParamList = Record<never, never>;
+import { NeedsScreen } from '../../screens/guidance/NeedsScreen';
+import { PlanScreen } from '../../screens/guidance/PlanScreen';
+import { PlansScreen } from '../../screens/guidance/PlansScreen';
+import { Stack } from '../navigators';
 
-export const guidanceScreens = <></>;
+export type GuidanceParamList = {
+  Needs: undefined;
+  Plans: undefined;
+  Plan: { placeId: string };
+};
+
+export const guidanceScreens = (
+  <>
+    <Stack.Screen name="Needs" component={NeedsScreen} />
+    <Stack.Screen name="Plans" component={PlansScreen} />
+    <Stack.Screen name="Plan" component={PlanScreen} />
+  </>
+);

@@ -20,6 +20,7 @@ import {
   ScreenHeader,
   SkeletonList,
 } from '../../components/common';
+import { AlertGuidance } from '../../components/guidance/AlertGuidance';
 import { useAlertDetail, type AlertDetailState } from '../../hooks/useAlertDetail';
 import { useAlertText } from '../../hooks/useAlertText';
 import { useSystemLinks } from '../../hooks/useSystemLinks';
@@ -112,6 +113,7 @@ function LoadedAlert({ alert, detail }: { alert: Alert; detail: AlertDetailState
           {isUnreachable && !hasEnded && (
             <Notice icon="cloud-alert-outline" message={t('detail.mayBeOutdated')} />
           )}
+          {!hasEnded && <AlertGuidance alert={alert} />}
           <AlertAreaMap alert={alert} />
           <OfficialMessage alert={alert} />
           {!hasEnded && <AlertShelters alert={alert} />}

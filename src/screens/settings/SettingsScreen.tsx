@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AccountSection } from '../../components/account/AccountSection';
 import { Card, ListRow, Screen, Section, Text } from '../../components/common';
+import { NeedsRow } from '../../components/guidance/NeedsRow';
 import { DisplaySection } from '../../components/settings/DisplaySection';
 import { NotificationsSection } from '../../components/settings/NotificationsSection';
 import { SavedPlacesSection } from '../../components/settings/SavedPlacesSection';
@@ -14,6 +15,11 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>): Reac
   return (
     <Screen title={t('title')} leading="none">
       <NotificationsSection />
+      <Section title={t('matching')}>
+        <Card isList>
+          <NeedsRow />
+        </Card>
+      </Section>
       <SavedPlacesSection />
       <DisplaySection />
       <AccountSection />

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useListTipsQuery } from '../../api/generated/api';
 import { Card, ListRow, Notice, Screen, Section } from '../../components/common';
+import { PlansCard } from '../../components/guidance/PlansCard';
 import { getArticleAppearance } from '../../components/tips/articleAppearance';
 import { ArticleGrid } from '../../components/tips/ArticleGrid';
 import { GoBagCard } from '../../components/tips/GoBagCard';
@@ -25,6 +26,7 @@ export function TipsScreen({ navigation }: TabScreenProps<'Tips'>): ReactNode {
   return (
     <Screen title={t('title')} subtitle={t('subtitle')} leading="none">
       <GoBagCard onPress={() => navigation.navigate('GoBag')} />
+      <PlansCard />
       <Section title={t('basics')}>
         <Card isList>
           {generalArticles.map((article, index) => (

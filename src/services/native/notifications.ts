@@ -80,7 +80,9 @@ async function displayNotification(notification: LocalNotification): Promise<voi
 
 function parseTarget(notification: Notification | undefined): NotificationTarget | null {
   const { type, id } = notification?.data ?? {};
-  return (type === 'alert' || type === 'shelter') && typeof id === 'string' ? { type, id } : null;
+  return (type === 'alert' || type === 'destination') && typeof id === 'string'
+    ? { type, id }
+    : null;
 }
 
 /** Call once, before the app mounts: the library requires its background handler at launch. */

@@ -47,11 +47,11 @@ test('an all-clear silently replaces the notification of its event', () => {
   );
 });
 
-test('a destination delivery gives its reason and opens the shelter', () => {
+test('a destination delivery gives its reason', () => {
   const destination = { shelterId: 'shelter-1', reason: 'full' };
 
   expect(composeEnglish({ kind: 'destination', alert: null, destination })).toMatchObject({
     title: 'Your shelter is full',
-    target: { type: 'shelter', id: 'shelter-1' },
+    target: { type: 'destination', id: 'shelter-1' },
   });
 });

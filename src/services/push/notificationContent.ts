@@ -48,7 +48,7 @@ function composeContent(delivery: Delivery, t: TFunction<'alerts'>, language: La
       title: t(`notification.destination.${reason}`),
       body: t('notification.destinationBody'),
       urgency: 'high',
-      target: { type: 'shelter', id: shelterId },
+      target: { type: 'destination', id: shelterId },
     };
   }
   if (delivery.alert) {

@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { ShelterMatch } from '../../domain/bestMatch';
+import type { Coordinates } from '../../domain/coordinates';
+import type { TravelMode } from '../../domain/navigationApps';
+import { useGoToShelter } from '../../hooks/useGoToShelter';
+import { sizes, spacing } from '../../theme';
+import { IconButton, Text, Touchable } from '../common';
+import { useOperatingStatusLabel } from '../shelters/useOperatingStatusLabel';
+import { useMatchText } from './useMatchText';
+
+interface MatchRowProps {
+  kind: 'best' | 'backup';
+  match: ShelterMatch;
+  origin: Coordinates;
+  mode: TravelMode;
+}
+
+/** A suggested shelter in one row, with its caveats and a button that opens the route. */
+export function MatchRow({ kind, match, origin, mode }: MatchRowProps): ReactNode {
+  const { t } = useTranslation('guidance');
+  const navigation = useNavigation();
+  const goToShelter = useGoToShelter();
+  const { describePosition, listCaveats } = useMatchText(origin);
+  const { shelter } = match;
+  const operating = useOperatingStatusLabel(shelter);
+  const title = t(`match.${kind}Row`, { name: shelter.name });
+  const facts = [describePosition(match), ...(match.isConfirmedOpen ? [operating.name] : [])];
+  const caveats = listCaveats(match);
+
+  return (
+    <View style={styles.row}>
+      <Touchable
+        aria-label={[title, ...facts, ...caveats].join(', ')}
+        onPress={() => navigation.navigate('ShelterDetail', { shelterId: shelter.id })}
+        style={styles.text}
+      >
+        <Text variant="bodyStrong">{title}</Text>
+        <Text variant="secondary" color="textSecondary">
+          {facts.join(' · ')}
+          {caveats.length > 0 && (
+            <Text variant="secondary" color="warning">{` · ${caveats.join(' · ')}`}</Text>
+          )}
+        </Text>
+      </Touchable>
+      <IconButton
+        icon={mode === 'walk' ? 'walk' : 'near-me'}
+        variant="tonal"
+        label={t(`match.go.${mode}Label`, { name: shelter.name })}
+        onPress={() => goToShelter(shelter, mode)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
+});

@@ -1,3 +1,0 @@
-export function GuidanceEffects(): null {
-  return null;
-}

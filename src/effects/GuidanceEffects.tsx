@@ -1,0 +1,41 @@
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { showErrorToast } from '../components/common';
+import { isDestinationExpired, type Destination } from '../domain/destination';
+import { useDestinationStatus } from '../hooks/useDestinationStatus';
+import { useNow } from '../hooks/useNow';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { selectDestination, tripEnded } from '../store/slices/tripSlice';
+
+function DestinationWatch({ destination }: { destination: Destination }): null {
+  const { t } = useTranslation('guidance');
+  const dispatch = useAppDispatch();
+  const isExpired = isDestinationExpired(destination, useNow());
+  const { problem } = useDestinationStatus(destination);
+
+  useEffect(() => {
+    if (isExpired) {
+      dispatch(tripEnded());
+    }
+  }, [dispatch, isExpired]);
+
+  const reportProblem = useEffectEvent(() => {
+    if (problem && !isExpired) {
+      showErrorToast(
+        t('trip.problemToast', {
+          problem: t(`trip.problems.${problem}`, { name: destination.name }),
+        }),
+      );
+    }
+  });
+  useEffect(() => reportProblem(), [problem]);
+
+  return null;
+}
+
+/** Reports a change at the destination on whichever screen is open, and ends a forgotten trip. */
+export function GuidanceEffects(): ReactNode {
+  const destination = useAppSelector(selectDestination);
+  return destination && <DestinationWatch destination={destination} />;
+}
