@@ -74,11 +74,12 @@ test('outside the road graph, the straight line is labelled', async ({ page, dev
 test('the route goes around a flood warning', async ({ page, device, stack }) => {
   stack.nws.issueAlert({ center: getGridCoordinates({ column: 29, row: 9 }), radiusKm: 0.15 });
   const shelter = await launchShelterDetail(device, stack);
-  await waitForRouteField(stack, shelter, 'avoidsWarningArea');
+  await waitForRouteField(stack, shelter, 'avoidedWarnings');
 
   await openRoutePicker(device);
 
   await expect(page.getByText('Avoids warning area')).toBeVisible();
+  await expect(page.getByTestId('map-polygon').last()).toBeAttached();
 });
 
 test.describe('with a speed file', () => {

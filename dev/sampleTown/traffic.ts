@@ -5,11 +5,11 @@ import path from 'node:path';
 import { getDistanceMeters } from '../../src/domain/coordinates';
 import { createSampleTown, getGridCoordinates } from './index';
 
-const JAM_CENTER = getGridCoordinates({ column: 29, row: 10 });
+const JAM_CENTER = getGridCoordinates({ column: 30, row: 11 });
 /** Innermost first. */
 const JAM_RINGS = [
-  { radiusMeters: 250, speedKmh: 8 },
-  { radiusMeters: 650, speedKmh: 20 },
+  { radiusMeters: 110, speedKmh: 5 },
+  { radiusMeters: 330, speedKmh: 12 },
 ];
 /** Well below the server's default TRAFFIC_MAX_AGE_SECONDS. */
 const REFRESH_INTERVAL_MS = 120_000;

@@ -19,7 +19,7 @@ export const scenes: Scene[] = [
       stack.nws.issueAlert({ center: getGridCoordinates({ column: 29, row: 9 }), radiusKm: 0.15 });
       const shelter = await launchShelterDetail(device, stack);
       await waitForRouteField(stack, shelter, 'traffic');
-      await waitForRouteField(stack, shelter, 'avoidsWarningArea');
+      await waitForRouteField(stack, shelter, 'avoidedWarnings');
       await openRoutePicker(device);
       await page.getByText(/congestion$/).waitFor();
       await capture('drive');

@@ -43,7 +43,7 @@ export function openRoutePicker(device: Device): Promise<void> {
 export async function waitForRouteField(
   stack: Stack,
   shelter: RouteShelter,
-  field: 'traffic' | 'avoidsWarningArea' | 'crossedWarnings',
+  field: 'traffic' | 'avoidedWarnings' | 'crossedWarnings',
 ): Promise<void> {
   const { lat, lon } = SAMPLE_POSITION;
   const url = `${stack.apiUrl}/route?mode=drive&fromLat=${lat}&fromLon=${lon}&toLat=${shelter.lat}&toLon=${shelter.lon}`;

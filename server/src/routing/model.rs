@@ -54,9 +54,9 @@ pub struct RouteResponse {
     #[schema(required)]
     pub traffic: Option<RouteTraffic>,
     /// The active flood, wildfire and chemical warning polygons that `polyline` intersects.
-    pub crossed_warnings: Vec<CrossedWarning>,
-    /// The usual route crosses a warning polygon and this one crosses none.
-    pub avoids_warning_area: bool,
+    pub crossed_warnings: Vec<RouteWarning>,
+    /// Those that the route without traffic and warnings would cross, and this one does not.
+    pub avoided_warnings: Vec<RouteWarning>,
 }
 
 #[derive(Debug, Serialize, ToSchema)]
@@ -69,12 +69,14 @@ pub struct RouteTraffic {
     pub age_seconds: u32,
 }
 
-#[derive(Debug, Serialize, ToSchema)]
+#[derive(Debug, PartialEq, Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
-pub struct CrossedWarning {
+pub struct RouteWarning {
     pub alert_id: String,
     pub event: String,
     pub hazard: RoadHazard,
     pub contains_origin: bool,
     pub contains_destination: bool,
+    /// In the format of an alert's `area`.
+    pub area: Vec<Vec<String>>,
 }

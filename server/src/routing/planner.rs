@@ -5,7 +5,7 @@ use chrono::Utc;
 use geo::{Coord, Intersects, LineString};
 
 use super::errors::RouteError;
-use super::model::{CrossedWarning, RouteQuery, RouteResponse, RouteTraffic};
+use super::model::{RouteQuery, RouteResponse, RouteTraffic, RouteWarning};
 use super::search::measurement::{Measurement, measure_path};
 use super::search::path::find_path;
 use super::search::snapping::{SnappedPoint, snap_to_road};
@@ -31,11 +31,13 @@ pub fn plan_route(
     let measurement = route.measurement;
     let areas = &snapshot.warning_areas;
     let crossed_warnings = list_crossed_warnings(areas, &measurement.line, query);
-    let avoids_warning_area = !areas.is_empty()
-        && crossed_warnings.is_empty()
-        && search_route(snapshot.loaded.baseline.select(query), path_query, query).is_ok_and(
-            |usual| !list_crossed_warnings(areas, &usual.measurement.line, query).is_empty(),
-        );
+    let mut avoided_warnings = Vec::new();
+    if crossed_warnings.len() < areas.len()
+        && let Ok(usual) = search_route(snapshot.loaded.baseline.select(query), path_query, query)
+    {
+        avoided_warnings = list_crossed_warnings(areas, &usual.measurement.line, query);
+        avoided_warnings.retain(|warning| !crossed_warnings.contains(warning));
+    }
     let traffic_updated_at = snapshot
         .traffic_updated_at
         .filter(|_| query.mode == TravelMode::Drive);
@@ -55,7 +57,7 @@ pub fn plan_route(
             age_seconds: round_to_unsigned((Utc::now() - updated_at).as_seconds_f64()),
         }),
         crossed_warnings,
-        avoids_warning_area,
+        avoided_warnings,
     })
 }
 
@@ -97,7 +99,7 @@ fn list_crossed_warnings(
     areas: &[WarningArea],
     line: &LineString,
     query: &RouteQuery,
-) -> Vec<CrossedWarning> {
+) -> Vec<RouteWarning> {
     areas
         .iter()
         .filter_map(|area| {
@@ -105,12 +107,13 @@ fn list_crossed_warnings(
             let contains_destination = area.geometry.intersects(&query.get_destination());
             let is_crossed =
                 contains_origin || contains_destination || area.geometry.intersects(line);
-            is_crossed.then(|| CrossedWarning {
+            is_crossed.then(|| RouteWarning {
                 alert_id: area.alert_id.clone(),
                 event: area.event.clone(),
                 hazard: area.hazard,
                 contains_origin,
                 contains_destination,
+                area: area.outline.clone(),
             })
         })
         .collect()

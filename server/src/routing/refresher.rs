@@ -30,6 +30,7 @@ pub struct Refresher {
     loaded: Option<Arc<LoadedGraphs>>,
     traffic: Option<Arc<Traffic>>,
     warning_areas: Vec<WarningArea>,
+    snapshot: Option<Arc<Snapshot>>,
 }
 
 impl Refresher {
@@ -40,6 +41,7 @@ impl Refresher {
             loaded: None,
             traffic: None,
             warning_areas: Vec::new(),
+            snapshot: None,
         }
     }
 
@@ -68,10 +70,18 @@ impl Refresher {
             return Ok(None);
         }
         let (traffic, warning_areas) = (self.traffic.clone(), self.warning_areas.clone());
-        let snapshot =
-            spawn_blocking(move || Snapshot::new(loaded, traffic.as_deref(), warning_areas))
-                .await?;
-        Ok(Some(RoutingState::Ready(Arc::new(snapshot))))
+        let previous = self.snapshot.take();
+        let snapshot = spawn_blocking(move || {
+            Snapshot::new(
+                loaded,
+                previous.as_deref(),
+                traffic.as_deref(),
+                warning_areas,
+            )
+        })
+        .await?;
+        self.snapshot = Some(Arc::new(snapshot));
+        Ok(self.snapshot.clone().map(RoutingState::Ready))
     }
 
     /// Returns whether a graph was loaded.

@@ -89,8 +89,11 @@ pub struct Snapshot {
 }
 
 impl Snapshot {
+    /// Customizing is the slow step, so weights are reused from `previous` and from the baseline
+    /// where their conditions are the same.
     pub fn new(
         loaded: Arc<LoadedGraphs>,
+        previous: Option<&Snapshot>,
         traffic: Option<&Traffic>,
         warning_areas: Vec<WarningArea>,
     ) -> Self {
@@ -102,21 +105,27 @@ impl Snapshot {
                 &warning_areas,
             ))
         });
-        let reweigh = |baseline: &Arc<WeightedGraph>| {
-            let conditions = conditions[baseline.graph.mode].clone();
-            if !conditions.has_live_speeds() && !conditions.has_warning_areas() {
-                return baseline.clone();
-            }
-            let cost_model = CostModel {
-                conditions,
-                is_step_free: baseline.cost_model.is_step_free,
-            };
-            Arc::new(WeightedGraph::new(baseline.graph.clone(), cost_model))
+        let previous = previous.filter(|snapshot| Arc::ptr_eq(&snapshot.loaded, &loaded));
+        let reweigh = |select: fn(&Weightings) -> &Arc<WeightedGraph>| {
+            let baseline = select(&loaded.baseline);
+            let conditions = &conditions[baseline.graph.mode];
+            let reusable = previous
+                .map(|snapshot| select(&snapshot.current))
+                .into_iter()
+                .chain([baseline])
+                .find(|weighted| weighted.cost_model.conditions == *conditions);
+            reusable.cloned().unwrap_or_else(|| {
+                let cost_model = CostModel {
+                    conditions: conditions.clone(),
+                    is_step_free: baseline.cost_model.is_step_free,
+                };
+                Arc::new(WeightedGraph::new(baseline.graph.clone(), cost_model))
+            })
         };
         let current = Weightings {
-            drive: reweigh(&loaded.baseline.drive),
-            walk: reweigh(&loaded.baseline.walk),
-            step_free_walk: reweigh(&loaded.baseline.step_free_walk),
+            drive: reweigh(|weightings| &weightings.drive),
+            walk: reweigh(|weightings| &weightings.walk),
+            step_free_walk: reweigh(|weightings| &weightings.step_free_walk),
         };
         Self {
             loaded,

@@ -24,13 +24,16 @@ pub struct WarningArea {
     pub hazard: RoadHazard,
     pub expires_at: DateTime<Utc>,
     pub geometry: MultiPolygon,
+    /// `geometry` as encoded polylines, for display.
+    pub outline: Vec<Vec<String>>,
 }
 
 pub async fn list_warning_areas(pool: &PgPool, bounds: Rect) -> anyhow::Result<Vec<WarningArea>> {
     let rows = sqlx::query!(
         r#"SELECT alert_id AS "alert_id!", event AS "event!", hazard AS "hazard!: RoadHazard",
                   expires_at AS "expires_at!",
-                  ST_AsGeoJSON(geometry)::json AS "geometry!: Json<geojson::Geometry>"
+                  ST_AsGeoJSON(geometry)::json AS "geometry!: Json<geojson::Geometry>",
+                  (SELECT outline FROM alerts WHERE id = alert_id) AS "outline!: Json<Vec<Vec<String>>>"
            FROM active_warning_areas
            WHERE hazard IN ('flood', 'wildfire', 'chemical')
              AND geometry && ST_MakeEnvelope($1, $2, $3, $4, 4326)
@@ -50,6 +53,7 @@ pub async fn list_warning_areas(pool: &PgPool, bounds: Rect) -> anyhow::Result<V
                 hazard: row.hazard,
                 expires_at: row.expires_at,
                 geometry: Geometry::try_from(row.geometry.0)?.try_into()?,
+                outline: row.outline.0,
             })
         })
         .collect()

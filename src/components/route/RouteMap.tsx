@@ -6,7 +6,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Shelter } from '../../api/generated/api';
 import { createRegion } from '../../domain/coordinates';
-import { useAlertAreas } from '../../hooks/useAlertAreas';
 import { useDeviceLocation } from '../../hooks/useDeviceLocation';
 import { useMapStyle } from '../../hooks/useMapStyle';
 import type { RoutePreview } from '../../hooks/useRoutePreviews';
@@ -17,6 +16,7 @@ import { showErrorToast } from '../common';
 import { getShelterAppearance } from '../shelters/shelterAppearance';
 import { ShelterPin } from '../shelters/ShelterPin';
 import { createRoutePolylines, createStraightLine } from './routePolylines';
+import { useWarningPolygons } from './useWarningPolygons';
 
 const INITIAL_SPAN_DEGREES = 0.02;
 const FIT_MARGIN = 44;
@@ -79,7 +79,7 @@ export function RouteMap({ shelter, preview }: RouteMapProps): ReactNode {
             accessibilityLabel: shelter.name,
           },
         ]}
-        polygons={useAlertAreas()}
+        polygons={useWarningPolygons(route)}
         polylines={polylines}
         userPosition={position}
         onReady={() => setReadyAttempt(attempt)}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { CrossedWarning, RoadHazard, RouteResponse } from '../../api/generated/api';
+import type { RoadHazard, RouteResponse, RouteWarning } from '../../api/generated/api';
 import { useFormatters } from '../../hooks/useFormatters';
 import { HAZARD_ICONS } from '../../theme/icons';
 import { Notice } from '../common';
@@ -15,7 +15,7 @@ function WarningNotice({
   warnings,
 }: {
   hazard: RoadHazard;
-  warnings: CrossedWarning[];
+  warnings: RouteWarning[];
 }): ReactNode {
   const { t } = useTranslation('route');
   let relation: 'crossed' | 'containsOrigin' | 'containsDestination' = 'crossed';

@@ -50,6 +50,7 @@ export function RoutePanel({ shelter, previews }: RoutePanelProps): ReactNode {
     <View style={styles.panel}>
       <ScrollView
         tabIndex={0}
+        persistentScrollbar
         contentContainerStyle={[styles.content, { paddingBottom: spacing.lg + insets.bottom }]}
       >
         <SegmentedControl

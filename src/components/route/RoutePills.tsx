@@ -36,15 +36,15 @@ function TrafficPills({ traffic }: { traffic: RouteTraffic | null }): ReactNode 
 
 export function RoutePills({ route, mode }: { route: RouteResponse; mode: TravelMode }): ReactNode {
   const { t } = useTranslation('route');
+  // Beside a warning that the route does cross, the pill would read as an all-clear.
+  const avoidsWarnings = route.avoidedWarnings.length > 0 && route.crossedWarnings.length === 0;
 
-  if (mode === 'walk' && !route.avoidsWarningArea) {
+  if (mode === 'walk' && !avoidsWarnings) {
     return null;
   }
   return (
     <PillGroup>
-      {route.avoidsWarningArea && (
-        <Pill tone="success" icon="check" label={t('warnings.avoided')} />
-      )}
+      {avoidsWarnings && <Pill tone="success" icon="check" label={t('warnings.avoided')} />}
       {mode === 'drive' && <TrafficPills traffic={route.traffic} />}
     </PillGroup>
   );

@@ -56,8 +56,8 @@ export function RouteSummary({ shelter, mode, preview }: RouteSummaryProps): Rea
           figure={formatDuration(route.durationSeconds)}
           detail={t('distanceTo', { distance: formatDistance(route.distanceMeters), name })}
         />
-        <RoutePills route={route} mode={mode} />
         <RouteNotices route={route} />
+        <RoutePills route={route} mode={mode} />
       </>
     );
   }

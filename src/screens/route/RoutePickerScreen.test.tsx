@@ -18,6 +18,7 @@ const STRAIGHT_LINE_LABEL = 'Straight-line distance to Test shelter';
 const FLOOD_WARNING = {
   alertId: '1',
   hazard: 'flood',
+  area: [],
   containsOrigin: false,
   containsDestination: false,
 };
@@ -34,7 +35,7 @@ function createRoute(fields = {}) {
     entersRestrictedRoad: false,
     traffic: null,
     crossedWarnings: [],
-    avoidsWarningArea: false,
+    avoidedWarnings: [],
     ...fields,
   };
 }
@@ -96,7 +97,7 @@ test('shows the delay, the age of the traffic data and the congested stretch', a
 });
 
 test.each([
-  [{ avoidsWarningArea: true }, 'Avoids warning area'],
+  [{ avoidedWarnings: [FLOOD_WARNING] }, 'Avoids warning area'],
   [{ crossedWarnings: [FLOOD_WARNING, FLOOD_WARNING] }, 'This route crosses a flood warning area'],
   [
     { crossedWarnings: [{ ...FLOOD_WARNING, containsOrigin: true }] },

@@ -9,7 +9,7 @@ use crate::routing::travel_mode::TravelMode;
 use crate::routing::warning_areas::WarningArea;
 
 /// Each vector is indexed by segment, and is empty when it would hold default values only.
-#[derive(Default)]
+#[derive(Default, PartialEq)]
 pub struct RoadConditions {
     live_speeds_kmh: Vec<[Option<f32>; 2]>,
     is_in_warning_area: Vec<bool>,
@@ -25,10 +25,6 @@ impl RoadConditions {
 
     pub fn has_live_speeds(&self) -> bool {
         !self.live_speeds_kmh.is_empty()
-    }
-
-    pub fn has_warning_areas(&self) -> bool {
-        !self.is_in_warning_area.is_empty()
     }
 
     /// 0 means that the segment is closed in `direction`.

@@ -36,7 +36,7 @@ async fn wait_for_crossing(scenario: &Scenario) -> Value {
 
 async fn wait_for_avoidance(scenario: &Scenario) -> Value {
     wait_for_eastward_route(&scenario.app, DRIVE, |route| {
-        route["avoidsWarningArea"] == true
+        route["avoidedWarnings"][0].is_object()
     })
     .await
 }
@@ -79,7 +79,9 @@ async fn an_unavoidable_warning_is_reported_and_adds_no_time() {
     scenario.publish_alerts(&[&warning]).await;
 
     let route = wait_for_crossing(&scenario).await;
+    let alerts = scenario.list_alerts((get_lat(1), get_lon(3))).await;
     let expected_warning = json!({
+        "area": alerts[0]["area"],
         "alertId": warning.get_id(),
         "event": FLOOD_WARNING,
         "hazard": "flood",
@@ -87,7 +89,7 @@ async fn an_unavoidable_warning_is_reported_and_adds_no_time() {
         "containsDestination": false,
     });
     assert_eq!(route["crossedWarnings"], json!([expected_warning]));
-    assert_eq!(route["avoidsWarningArea"], false);
+    assert_eq!(route["avoidedWarnings"], json!([]));
     assert_near(&route["durationSeconds"], 71);
 }
 
