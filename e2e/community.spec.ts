@@ -103,6 +103,19 @@ test('an owner who changes the hazards returns a verified shelter to pending', a
   await expect(getVisibleText(page, 'Unverified – community submitted')).toBeVisible();
 });
 
+test('closing the editor with unsaved changes asks first', async ({ page, device, stack }) => {
+  const { owner, initialUrl } = await createShelter(stack);
+  await launchSignedIn(device, owner.session, { initialUrl });
+  await getButton(page, 'Edit').click();
+  await getButton(page, 'Change: Name and details').click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Another name');
+
+  await getButton(page, 'Close').click();
+  await getButton(page, 'Discard').click();
+
+  await expect(page.getByRole('heading', { name: SHELTER_NAME })).toBeVisible();
+});
+
 test('a report can be edited and deleted in My Contributions', async ({ page, device, stack }) => {
   const { initialUrl } = await createShelter(stack);
   await launchSignedIn(device, await stack.signInUser('Test user 1'), { initialUrl });
@@ -169,7 +182,7 @@ test('an added video is requested only when it is played', async ({ page, device
   await launchSignedIn(device, await stack.signInUser('Test user 1'), { initialUrl });
   await getButton(page, 'Add media').click();
   await chooseFromLibrary(page, ['walkway.mp4']);
-  await getButton(page, 'View video 1').click();
+  await getButton(page, 'View video 1, 0:04').click();
   await expect(getButton(page, 'Play video')).toBeVisible();
   expect(videoRequests).toHaveLength(0);
 

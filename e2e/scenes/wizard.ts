@@ -62,8 +62,12 @@ export const scenes: Scene[] = [
 
       await page.route(`${stack.apiUrl}/media?*`, route => route.abort(), { times: 2 });
       await getButton(page, 'Submit anyway').click();
-      await getButton(page, 'View video 1').scrollIntoViewIfNeeded();
+      await getButton(page, 'View video 1, 0:04').scrollIntoViewIfNeeded();
       await capture('upload-failed');
+
+      await getButton(page, 'Edit').click();
+      await expect(getButton(page, 'Save changes')).toBeVisible();
+      await capture('edit');
     },
   },
 ];

@@ -23,33 +23,56 @@ async function createUploadForm(fileStore: MediaFileStore, media: LocalMedia): P
   return form;
 }
 
-/** Makes one attempt. The local files are deleted only once the server has the media or the shelter is gone. */
-export function sendUpload({ media, shelterId, uploadSessionId }: Upload): AppThunk<Promise<void>> {
+/**
+ * Makes one attempt and returns its error, if it failed. Aborting `signal` returns the upload to
+ * the queue. The local files are deleted only once the server has the media or the shelter is gone.
+ */
+export function sendUpload(
+  { media, shelterId, uploadSessionId }: Upload,
+  signal: AbortSignal,
+): AppThunk<Promise<ApiError | null>> {
   return async (dispatch, _getState, { mediaFileStore }) => {
-    const setAttempt = (attempt: UploadAttempt): void => {
+    const setAttempt = (attempt?: UploadAttempt): void => {
       dispatch(uploadAttemptChanged({ mediaId: media.id, attempt }));
     };
+
+    async function postFile(): Promise<void> {
+      const form = await createUploadForm(mediaFileStore, media);
+      const onProgress = (progress: number): void => {
+        // axios reports progress with a delay, possibly after the request has ended.
+        if (!signal.aborted) {
+          setAttempt({ status: 'uploading', progress });
+        }
+      };
+      const request = dispatch(
+        communityApi.endpoints.sendMediaFile.initiate(
+          { shelterId, uploadSessionId, idempotencyKey: media.id, form, onProgress },
+          { track: false },
+        ),
+      );
+      signal.addEventListener('abort', () => request.abort());
+      if (signal.aborted) {
+        request.abort();
+      }
+      await request.unwrap();
+    }
+
     setAttempt({ status: 'uploading', progress: 0 });
     try {
-      const request = communityApi.endpoints.sendMediaFile.initiate(
-        {
-          shelterId,
-          uploadSessionId,
-          idempotencyKey: media.id,
-          form: await createUploadForm(mediaFileStore, media),
-          onProgress: progress => setAttempt({ status: 'uploading', progress }),
-        },
-        { track: false },
-      );
-      await dispatch(request).unwrap();
+      await postFile();
       dispatch(refreshContributions());
-      await dispatch(removeLocalMedia(media));
-    } catch (error) {
-      if (isApiError(error) && error.code === 'shelter_not_found') {
-        await dispatch(removeLocalMedia(media));
-      } else {
-        setAttempt({ status: 'failed', error: isApiError(error) ? error : MISSING_FILE_ERROR });
+    } catch (cause) {
+      if (signal.aborted) {
+        setAttempt(undefined);
+        return null;
+      }
+      const error = isApiError(cause) ? cause : MISSING_FILE_ERROR;
+      if (error.code !== 'shelter_not_found') {
+        setAttempt({ status: 'failed', error });
+        return error;
       }
     }
+    await dispatch(removeLocalMedia(media));
+    return null;
   };
 }

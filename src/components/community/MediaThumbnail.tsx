@@ -12,6 +12,14 @@ interface MediaThumbnailProps {
   style: StyleProp<ViewStyle>;
 }
 
+/** Adds a video's duration to `label`, since a control's name must contain its visible text. */
+export function appendDuration(
+  label: string,
+  { durationSec }: MediaThumbnailProps['media'],
+): string {
+  return durationSec === null ? label : `${label}, ${formatVideoDuration(durationSec)}`;
+}
+
 /** A decorative preview. The surrounding control carries the accessible name. */
 export function MediaThumbnail({ media, style }: MediaThumbnailProps): ReactNode {
   const styles = useStyles();

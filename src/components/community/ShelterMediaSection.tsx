@@ -18,7 +18,7 @@ import { radius, spacing } from '../../theme';
 import { Button, Section, showErrorToast, Skeleton, Text, Touchable } from '../common';
 import { MediaImportStatus } from './MediaImportStatus';
 import { MediaSourceButtons } from './MediaSourceButtons';
-import { MediaThumbnail } from './MediaThumbnail';
+import { appendDuration, MediaThumbnail } from './MediaThumbnail';
 import { SectionError } from './SectionError';
 import { UploadList } from './UploadList';
 
@@ -94,7 +94,10 @@ export function ShelterMediaSection({ shelterId }: { shelterId: string }): React
           contentContainerStyle={styles.stripContent}
           renderItem={({ item, index }) => (
             <Touchable
-              aria-label={t(`media.open.${item.kind}`, { position: index + 1 })}
+              aria-label={appendDuration(
+                t(`media.open.${item.kind}`, { position: index + 1 }),
+                item,
+              )}
               onPress={() => navigation.navigate('MediaViewer', { shelterId, mediaId: item.id })}
             >
               <MediaThumbnail media={item} style={styles.thumbnail} />

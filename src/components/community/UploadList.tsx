@@ -16,6 +16,7 @@ import {
 } from '../../store/slices/contributionsSlice';
 import { spacing } from '../../theme';
 import { Card, IconButton, ProgressBar, Text } from '../common';
+import { FieldError } from './FieldError';
 import { LocalMediaThumbnail } from './MediaThumbnail';
 
 function UploadRow({ upload: { media } }: { upload: Upload }): ReactNode {
@@ -27,27 +28,22 @@ function UploadRow({ upload: { media } }: { upload: Upload }): ReactNode {
   const title = t(`media.kinds.${media.kind}`);
 
   return (
-    <View style={styles.row}>
-      <LocalMediaThumbnail media={media} style={styles.thumbnail} />
-      <View style={styles.details}>
-        <Text variant="label">{title}</Text>
-        {attempt?.status === 'uploading' && (
-          <ProgressBar progress={attempt.progress} label={t('uploads.uploading')} />
-        )}
-        {attempt?.status === 'failed' && (
-          <Text role="alert" variant="caption" color="danger">
-            {getErrorMessage(attempt.error)}
-          </Text>
-        )}
-        {attempt === undefined && (
-          <Text variant="caption" color="textSecondary">
-            {t(isOnline ? 'uploads.waiting' : 'uploads.waitingForConnection')}
-          </Text>
-        )}
-      </View>
-      {attempt?.status !== 'uploading' && (
+    <View style={styles.upload}>
+      <View style={styles.row}>
+        <LocalMediaThumbnail media={media} style={styles.thumbnail} />
+        <View style={styles.details}>
+          <Text variant="label">{title}</Text>
+          {attempt?.status === 'uploading' && (
+            <ProgressBar progress={attempt.progress} label={t('uploads.uploading')} />
+          )}
+          {attempt === undefined && (
+            <Text variant="caption" color="textSecondary">
+              {t(isOnline ? 'uploads.waiting' : 'uploads.waitingForConnection')}
+            </Text>
+          )}
+        </View>
         <View style={styles.actions}>
-          {attempt && isTransientError(attempt.error) && (
+          {attempt?.status === 'failed' && isTransientError(attempt.error) && (
             <IconButton
               icon="refresh"
               color="info"
@@ -62,7 +58,8 @@ function UploadRow({ upload: { media } }: { upload: Upload }): ReactNode {
             onPress={() => dispatch(removeLocalMedia(media))}
           />
         </View>
-      )}
+      </View>
+      {attempt?.status === 'failed' && <FieldError message={getErrorMessage(attempt.error)} />}
     </View>
   );
 }
@@ -88,6 +85,7 @@ export function UploadList({ shelterId }: { shelterId?: string }): ReactNode {
 
 const styles = StyleSheet.create({
   card: { padding: spacing.md },
+  upload: { gap: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   thumbnail: { width: 60, height: 60 },
   details: { flex: 1, gap: spacing.xs },

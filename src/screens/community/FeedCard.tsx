@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import type { FeedItem } from '../../api/generated/api';
 import { Card, Icon, IconTile, Text, Touchable } from '../../components/common';
 import { AuthorLine } from '../../components/community/AuthorLine';
-import { MediaThumbnail } from '../../components/community/MediaThumbnail';
+import { appendDuration, MediaThumbnail } from '../../components/community/MediaThumbnail';
 import { Stars } from '../../components/community/Stars';
 import { useFormatters } from '../../hooks/useFormatters';
 import { createThemedStyles, radius, spacing } from '../../theme';
@@ -32,7 +32,7 @@ export function FeedCard({ item, now }: { item: FeedItem; now: number }): ReactN
       {rating?.comment ? <Text>{rating.comment}</Text> : null}
       {media && (
         <Touchable
-          aria-label={t(`feed.open.${media.kind}`, { name: shelter.name })}
+          aria-label={appendDuration(t(`feed.open.${media.kind}`, { name: shelter.name }), media)}
           onPress={() =>
             navigation.navigate('MediaViewer', { shelterId: shelter.id, mediaId: media.id })
           }

@@ -95,13 +95,12 @@ export const contributionsSlice = createSlice({
     selectUploads: state => state.uploads,
     selectUploadAttempts: state => state.attempts,
     /** Uploads run one at a time, so that a weak connection completes them in turn. */
-    selectNextUpload(state, ownerId: string | undefined) {
-      const isBusy = Object.values(state.attempts).some(attempt => attempt?.status === 'uploading');
-      return isBusy
-        ? undefined
-        : state.uploads.find(
-            upload => upload.ownerId === ownerId && !state.attempts[upload.media.id],
-          );
+    selectActiveUpload({ uploads, attempts }, ownerId: string | undefined) {
+      const ownUploads = uploads.filter(upload => upload.ownerId === ownerId);
+      return (
+        ownUploads.find(upload => attempts[upload.media.id]?.status === 'uploading') ??
+        ownUploads.find(upload => attempts[upload.media.id] === undefined)
+      );
     },
   },
 });
@@ -116,5 +115,5 @@ export const {
   failedUploadsRequeued,
   localMediaRemoved,
 } = contributionsSlice.actions;
-export const { selectDraft, selectUploads, selectUploadAttempts, selectNextUpload } =
+export const { selectDraft, selectUploads, selectUploadAttempts, selectActiveUpload } =
   contributionsSlice.selectors;
