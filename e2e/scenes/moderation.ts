@@ -159,7 +159,9 @@ export const scenes: Scene[] = [
       });
       await expect(page.getByRole('heading', { name: SHELTER_NAME })).toBeVisible();
       await expect(page.getByText('2 people')).toBeVisible();
-      await scrollToHeading(page, 'Keep this shelter up to date');
+      await getButton(page, 'Moderate').evaluate(button =>
+        button.scrollIntoView({ block: 'center' }),
+      );
       await capture('status-controls');
       await getButton(page, 'Update status').click();
       await capture('status-sheet');

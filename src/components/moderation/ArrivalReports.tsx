@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useGetArrivalsQuery, type Shelter } from '../../api/generated/api';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useNow } from '../../hooks/useNow';
+import { spacing } from '../../theme';
 import { Card, ListRow, Notice, Section, Skeleton, Text } from '../common';
 import { ARRIVAL_APPEARANCE } from './appearance';
 import { ArrivalButtons } from './ArrivalButtons';
@@ -40,7 +41,7 @@ export function ArrivalReports({ shelter }: { shelter: Shelter }): ReactNode {
       return <Skeleton width="70%" />;
     }
     return (
-      <View>
+      <View style={currentData.items.length > 0 && styles.rows}>
         {currentData.items.map(({ outcome, count, lastReportedAt }) => (
           <ListRow
             key={outcome}
@@ -70,3 +71,5 @@ export function ArrivalReports({ shelter }: { shelter: Shelter }): ReactNode {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ rows: { marginTop: -spacing.md } });

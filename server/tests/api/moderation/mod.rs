@@ -1,4 +1,5 @@
 mod content;
 mod decisions;
+mod mail;
 mod merge;
 mod queue;

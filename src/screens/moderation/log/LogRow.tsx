@@ -37,7 +37,7 @@ export function LogRow({ entry, now, trailing }: LogRowProps): ReactNode {
           {`${actor} · ${formatAge(entry.createdAt, now)}`}
         </Text>
       </View>
-      {trailing}
+      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
     </View>
   );
 }
@@ -49,5 +49,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.md,
   },
+  trailing: { alignSelf: 'center', margin: -spacing.sm },
   text: { flex: 1, gap: 2 },
 });
