@@ -172,6 +172,26 @@ test('when the map fails to load, pins and the list remain with a retry toast', 
   await expect(page.getByRole('heading', { name: STANDBY_SHELTER })).toBeVisible();
 });
 
+test('a shelter can be found and routed to by focus and labels alone, without the map', async ({
+  page,
+  device,
+}) => {
+  await device.launch({ baseMap: 'failing' });
+  await expect(getShelterRow(page, STANDBY_SHELTER)).toHaveAccessibleName(
+    `${STANDBY_SHELTER}, 0.2 mi, Verified, Opens when activated`,
+  );
+
+  await page.getByRole('button', { name: /^Nearest shelters/, expanded: false }).press('Enter');
+  await expect(
+    page.getByRole('button', { name: /^Nearest shelters/, expanded: true }),
+  ).toBeFocused();
+  await getShelterRow(page, OPEN_SHELTER).press('Enter');
+  await expect(page.getByRole('img', { name: 'Pets: Yes' })).toBeAttached();
+  await page.getByRole('button', { name: 'Route', exact: true }).press('Enter');
+
+  await expect(page.getByText('Open in…')).toBeVisible();
+});
+
 test.describe('with the national registry', () => {
   test.use({ dataset: 'real' });
 

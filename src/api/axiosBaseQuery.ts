@@ -28,6 +28,7 @@ function flattenParams(params: Record<string, unknown>): Record<string, unknown>
   );
 }
 
+/** Reads are conditional: the HTTP caches of Android and iOS revalidate them by their ETags. */
 export const axiosBaseQuery: ApiBaseQuery = async (request, { signal, extra }) => {
   try {
     const response = await axios.request({

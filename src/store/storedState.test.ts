@@ -9,7 +9,11 @@ const DRAFT = { stepIndex: 3, values: { name: 'Test hall' }, media: [{ fileName:
 const GO_BAG = { packedEssentialIds: ['water'], customItems: [{ label: 'Inhaler', done: true }] };
 
 async function restoreState(entries) {
-  const { store } = await createTestStore({ services: { storage: createFakeStorage(entries) } });
+  const services = {
+    storage: createFakeStorage(entries),
+    secureStorage: createFakeStorage(entries),
+  };
+  const { store } = await createTestStore({ services });
   return store.getState();
 }
 
@@ -20,6 +24,10 @@ test('opens the state that version 1 stored', async () => {
     map: { stylePreference: 'satellite', lastSearchedPlace: { label: 'Hilo, HI' } },
     savedPlaces: { places: [{ label: 'Home' }] },
     notifications: { hazards: ['flood'] },
+    alertCache: { alertsById: { 'alert-1': { event: 'Flood Watch' } } },
+    tipUpdates: { en: [{ title: 'Test article' }] },
+    routePreferences: { mode: 'walk', isStepFree: true },
+    session: { current: { user: { displayName: 'Test user 1' } } },
     contributions: { draft: DRAFT },
     goBag: GO_BAG,
   });
