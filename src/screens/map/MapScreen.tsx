@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AlertBanner } from '../../components/alerts/AlertBanner';
+import { MapGuidance } from '../../components/guidance/MapGuidance';
 import { useDeviceLocation } from '../../hooks/useDeviceLocation';
 import { useListOrigin } from '../../hooks/useListOrigin';
 import { useNearestShelters } from '../../hooks/useNearestShelters';
@@ -97,6 +98,7 @@ export function MapScreen({ navigation }: TabScreenProps<'Map'>): ReactNode {
           index={sheetIndex}
           onIndexChange={setSheetIndex}
         >
+          <MapGuidance />
           <NearestList origin={origin} nearest={nearest} />
         </NearestSheet>
       )}
