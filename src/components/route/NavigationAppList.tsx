@@ -10,6 +10,8 @@ import {
 } from '../../domain/navigationApps';
 import { useNavigationApps } from '../../hooks/useNavigationApps';
 import { useSystemLinks } from '../../hooks/useSystemLinks';
+import { useAppDispatch } from '../../store/hooks';
+import { startTrip } from '../../store/startTrip';
 import { spacing } from '../../theme';
 import { Icon, ListRow, SkeletonList, Text, type IconName } from '../common';
 
@@ -30,9 +32,15 @@ export function NavigationAppList({
   mode: TravelMode;
 }): ReactNode {
   const { t } = useTranslation('route');
+  const dispatch = useAppDispatch();
   const { appIds, openApp } = useNavigationApps(mode);
   const { shareText } = useSystemLinks();
   const coordinates = `${shelter.lat.toFixed(5)}, ${shelter.lon.toFixed(5)}`;
+
+  function startNavigation(appId: NavigationAppId): void {
+    dispatch(startTrip(shelter));
+    void openApp(appId, shelter);
+  }
 
   return (
     <View>
@@ -48,7 +56,7 @@ export function NavigationAppList({
           icon={APP_ICONS[appId]}
           tone="neutral"
           trailing={<Icon name="open-in-new" size={22} color="textSecondary" />}
-          onPress={() => void openApp(appId, shelter)}
+          onPress={() => startNavigation(appId)}
           hasDivider
         />
       ))}

@@ -11,6 +11,7 @@ import { createProblem } from '../../../tests/fakes/server';
 import { createShelter, createShelterRoutes } from '../../../tests/fixtures/shelters';
 import { renderApp } from '../../../tests/renderApp';
 import { generatedApi } from '../../api/generated/api';
+import { selectDestination } from '../../store/slices/tripSlice';
 import { routeColors } from '../../theme/routeColors';
 
 const shelter = createShelter({ distanceKm: 2 });
@@ -200,6 +201,14 @@ test('hand-off works without the location permission', async () => {
     destination: { lat: shelter.lat, lon: shelter.lon, name: shelter.name },
     origin: null,
   });
+});
+
+test('hand-off makes the shelter the destination of the trip', async () => {
+  const { store } = await openRoutePicker();
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Open in Waze' }));
+
+  expect(selectDestination(store.getState())).toMatchObject({ shelterId: shelter.id });
 });
 
 test('walking omits Waze', async () => {
