@@ -50,6 +50,14 @@ async function runUntilInterrupted(region: Region): Promise<void> {
   const traffic = region === 'sample' ? await startSampleTraffic(installation.dataDirectory) : null;
   const started: { stop(): Promise<void> }[] = traffic ? [traffic] : [];
   try {
+    // First, because building its base map blocks the event loop that the stand-ins run on.
+    started.push(
+      await startDevelopmentPreview({
+        region,
+        port: ports.preview,
+        apiUrl: `http://localhost:${ports.api}`,
+      }),
+    );
     const stack = await startStack(installation, {
       previewUrl,
       ports,
@@ -65,9 +73,6 @@ async function runUntilInterrupted(region: Region): Promise<void> {
         addSampleContributions(stack),
       );
     }
-    started.push(
-      await startDevelopmentPreview({ region, port: ports.preview, apiUrl: stack.apiUrl }),
-    );
 
     console.log(`
 Nearhaven is running with ${region} data. Press Ctrl-C to stop.
@@ -84,7 +89,7 @@ Issue an alert: curl ${stack.nws.url}/control/issue -d '{"event":"Tornado Warnin
     await Promise.race([
       once(process, 'SIGINT'),
       once(process, 'SIGTERM'),
-      stack.server.exited.then(() => console.log('The server has exited.')),
+      stack.server.exited.then(() => Promise.reject(new Error('The server has exited.'))),
     ]);
   } finally {
     await Promise.all(started.map(service => service.stop()));

@@ -6,7 +6,7 @@ const STARTUP_TIMEOUT_MS = 120_000;
 const POLL_INTERVAL_MS = 50;
 
 export interface ServerProcess {
-  pid: number | undefined;
+  pid: number;
   /** Resolves when the process has exited, for any reason. */
   exited: Promise<unknown>;
   stop(): Promise<void>;
@@ -59,5 +59,5 @@ export async function startServerProcess(options: ServerProcessOptions): Promise
     await sleep(POLL_INTERVAL_MS);
   }
   subprocess.all.off('data', appendStartupOutput);
-  return { pid: subprocess.pid, exited: subprocess, stop };
+  return { pid: subprocess.pid!, exited: subprocess, stop };
 }

@@ -1,5 +1,5 @@
 import { Map as MapLibreMap } from 'maplibre-gl';
-import { useLayoutEffect, useRef, type ReactElement } from 'react';
+import { useLayoutEffect, useRef, useState, type ReactElement } from 'react';
 
 import type { MapStyle } from '../../../src/services/mapView';
 import { PALETTES } from './palettes';
@@ -15,6 +15,7 @@ interface VectorBaseMapProps {
 export function VectorBaseMap({ viewport, mapStyle }: VectorBaseMapProps): ReactElement {
   const containerRef = useRef<HTMLDivElement>(null);
   const mapRef = useRef<MapLibreMap>(null);
+  const [isLoaded, setIsLoaded] = useState(false);
 
   useLayoutEffect(() => {
     const container = containerRef.current;
@@ -29,6 +30,8 @@ export function VectorBaseMap({ viewport, mapStyle }: VectorBaseMapProps): React
     });
     map.on('render', () => container.setAttribute('data-drawing', 'true'));
     map.on('idle', () => container.setAttribute('data-drawing', 'false'));
+    // Until its data has loaded, the map is all ocean.
+    void map.once('idle', () => setIsLoaded(true));
     mapRef.current = map;
     return () => map.remove();
   }, []);
@@ -47,7 +50,12 @@ export function VectorBaseMap({ viewport, mapStyle }: VectorBaseMapProps): React
       ref={containerRef}
       inert
       data-drawing="true"
-      style={{ position: 'absolute', width: viewport.width, height: viewport.height }}
+      style={{
+        position: 'absolute',
+        width: viewport.width,
+        height: viewport.height,
+        opacity: isLoaded ? 1 : 0,
+      }}
     />
   );
 }
