@@ -7,3 +7,4 @@ mod metrics;
 mod postgres_cluster;
 mod shutdown;
 mod startup;
+mod upgrade;
