@@ -15,6 +15,8 @@ const DETOUR_METERS = {
   unstatedHazard: 3_000,
 };
 const DETOUR_FACTORS = { drive: 1, walk: 0.15 };
+/** Gives a lower bound on a distance without trigonometry. */
+const MIN_METERS_PER_DEGREE_LAT = 111_000;
 
 export interface BestMatchInput {
   origin: Coordinates;
@@ -45,6 +47,11 @@ export interface BestMatch {
   travel: TravelAdvice | null;
   primary: ShelterMatch | null;
   backup: ShelterMatch | null;
+}
+
+interface Candidate {
+  match: ShelterMatch;
+  cost: number;
 }
 
 interface Criteria {
@@ -96,6 +103,63 @@ function getCost(match: ShelterMatch, travel: TravelAdvice): number {
   return match.distanceMeters + detourMeters * DETOUR_FACTORS[travel.mode];
 }
 
+function keepCheapestTwo(candidates: Candidate[]): Candidate[] {
+  return candidates.sort((a, b) => a.cost - b.cost).slice(0, 2);
+}
+
+/** Returns the eligible shelters that can be among the best two, costed as if outside the warnings. */
+function listCandidates(
+  shelters: readonly ShelterSummary[],
+  origin: Coordinates,
+  criteria: Criteria,
+  travel: TravelAdvice,
+): Candidate[] {
+  const areaDetourMeters = DETOUR_METERS.insideWarningArea * DETOUR_FACTORS[travel.mode];
+  const candidates: Candidate[] = [];
+  let cheapest: Candidate[] = [];
+  let reachMeters = travel.maxDistanceMeters;
+
+  for (const shelter of shelters) {
+    if (Math.abs(shelter.lat - origin.lat) * MIN_METERS_PER_DEGREE_LAT > reachMeters) {
+      continue;
+    }
+    const distanceMeters = getDistanceMeters(origin, shelter);
+    if (distanceMeters <= reachMeters && isEligible(shelter, criteria)) {
+      const match = describeMatch(shelter, distanceMeters, criteria);
+      const candidate = { match, cost: getCost(match, travel) };
+      candidates.push(candidate);
+      if (candidate.cost < (cheapest[1]?.cost ?? Infinity)) {
+        cheapest = keepCheapestTwo([...cheapest, candidate]);
+        // A farther shelter loses to these two even if both are inside a warning.
+        reachMeters = Math.min(reachMeters, (cheapest[1]?.cost ?? Infinity) + areaDetourMeters);
+      }
+    }
+  }
+  return candidates;
+}
+
+/** Applies the warning areas, cheapest candidate first, because the polygon test is the slow step. */
+function pickBestTwo(
+  candidates: Candidate[],
+  warnings: Alert[],
+  travel: TravelAdvice,
+): ShelterMatch[] {
+  const isInsideWarning = createAreaTest(warnings);
+  const areAreasKnown = warnings.length > 0 && warnings.every(alert => alert.area.length > 0);
+  let best: Candidate[] = [];
+
+  for (const candidate of candidates.sort((a, b) => a.cost - b.cost)) {
+    if (candidate.cost >= (best[1]?.cost ?? Infinity)) {
+      break;
+    }
+    const isInsideWarningArea =
+      isInsideWarning(candidate.match.shelter) || (areAreasKnown ? false : null);
+    const match = { ...candidate.match, isInsideWarningArea };
+    best = keepCheapestTwo([...best, { match, cost: getCost(match, travel) }]);
+  }
+  return best.map(candidate => candidate.match);
+}
+
 /** Returns the protective action's alert and, where travel is right, a shelter and a backup. */
 export function findBestMatch({ origin, alerts, needs, shelters, now }: BestMatchInput): BestMatch {
   const lead = findLeadAlert(alerts);
@@ -112,24 +176,7 @@ export function findBestMatch({ origin, alerts, needs, shelters, now }: BestMatc
     needs: ACCOMMODATION_NEEDS.filter(need => needs.includes(need)),
     now,
   };
-  const isInsideWarning = createAreaTest(warnings);
-  const areAreasKnown = warnings.length > 0 && warnings.every(alert => alert.area.length > 0);
-
-  // The two best so far. Each step is skipped once a shelter cannot beat the second.
-  let best: { match: ShelterMatch; cost: number }[] = [];
-  for (const shelter of shelters) {
-    const costLimit = best[1]?.cost ?? Infinity;
-    const distanceMeters = getDistanceMeters(origin, shelter);
-    const isInReach = distanceMeters <= travel.maxDistanceMeters && distanceMeters < costLimit;
-    if (!isInReach || !isEligible(shelter, criteria)) {
-      continue;
-    }
-    const match = describeMatch(shelter, distanceMeters, criteria);
-    if (getCost(match, travel) < costLimit) {
-      match.isInsideWarningArea = isInsideWarning(shelter) || (areAreasKnown ? false : null);
-      const candidates = [...best, { match, cost: getCost(match, travel) }];
-      best = candidates.sort((a, b) => a.cost - b.cost).slice(0, 2);
-    }
-  }
-  return { alert: lead, travel, primary: best[0]?.match ?? null, backup: best[1]?.match ?? null };
+  const candidates = listCandidates(shelters, origin, criteria, travel);
+  const [primary = null, backup = null] = pickBestTwo(candidates, warnings, travel);
+  return { alert: lead, travel, primary, backup };
 }

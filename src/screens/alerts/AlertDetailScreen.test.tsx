@@ -2,16 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { createFakeNotifications } from '../../../tests/fakes/alerts';
 import { createProblem } from '../../../tests/fakes/server';
-import { createAlert, createAlertList } from '../../../tests/fixtures/alerts';
+import { createAlert, createAlertList, createFloodWarning } from '../../../tests/fixtures/alerts';
 import { createShelter, createShelterRoutes } from '../../../tests/fixtures/shelters';
 import { renderApp } from '../../../tests/renderApp';
-
-const FLOOD_WARNING = createAlert({
-  event: 'Flood Warning',
-  eventType: 'flood_warning',
-  hazard: 'flood',
-  protectiveAction: 'move_higher',
-});
 
 function renderDetail(alert, shelters = []) {
   return renderApp({
@@ -26,8 +19,9 @@ function renderDetail(alert, shelters = []) {
 
 async function findShelterNames() {
   await screen.findByText('Hazards not stated – check before you go');
-  await screen.findByText('Test flood hall');
-  return screen.getAllByText(/^Test .* hall$/).map(element => element.children.join(''));
+  await screen.findByRole('button', { name: /^Test flood hall,/ });
+  const rows = screen.getAllByRole('button', { name: /^Test .* hall,/ });
+  return rows.map(row => row.props.accessibilityLabel.split(',')[0]);
 }
 
 test('the official instruction and description are shown in full', async () => {
@@ -38,7 +32,7 @@ test('the official instruction and description are shown in full', async () => {
 });
 
 test('shelters for the hazard precede those that state none, and others are omitted', async () => {
-  await renderDetail(FLOOD_WARNING, [
+  await renderDetail(createFloodWarning(), [
     createShelter({ name: 'Test unstated hall', distanceKm: 1 }),
     createShelter({ name: 'Test tornado hall', distanceKm: 2, hazards: ['tornado'] }),
     createShelter({ name: 'Test flood hall', distanceKm: 3, hazards: ['flood'] }),
@@ -48,7 +42,7 @@ test('shelters for the hazard precede those that state none, and others are omit
 });
 
 test('a basement or a floodplain site is not suggested in a flood', async () => {
-  await renderDetail(FLOOD_WARNING, [
+  await renderDetail(createFloodWarning(), [
     createShelter({ name: 'Test basement hall', category: 'basement' }),
     createShelter({ name: 'Test floodplain hall', floodProne: true }),
     createShelter({ name: 'Test unstated hall' }),
