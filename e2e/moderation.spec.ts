@@ -115,7 +115,7 @@ test('a moderator merges a duplicate', async ({ page, device, stack }) => {
   await openQueue(device, stack);
   await openQueueItem(page);
 
-  await getButton(page, 'Merge into Pine Street School Gym').click();
+  await getButton(page, 'Merge into this: Pine Street School Gym').click();
   await confirmSheet(page, 'Merge shelters');
 
   await expect(page.getByText('Nothing to review')).toBeVisible();
@@ -152,4 +152,38 @@ test('a suspension can be undone from the log', async ({ page, device, stack }) 
   await confirmSheet(page, 'Reinstate account');
 
   await expect(page.getByText('Reinstated Test user 1')).toBeVisible();
+});
+
+test('a moderator removes a photo', async ({ page, device, stack }) => {
+  const shelterId = await submitShelter(stack);
+  await (await ApiClient.signIn(stack, 'Test user 2')).uploadMedia(shelterId, 'entrance.jpg');
+  await openQueue(device, stack);
+  await openQueueItem(page);
+
+  await getButton(page, 'Remove photo 1').click();
+  await confirmSheet(page, 'Remove for everyone', 'Personal information');
+
+  await expect(getButton(page, 'Remove photo 1')).toHaveCount(0);
+  expect(await stack.query('SELECT id FROM media')).toEqual([]);
+});
+
+test('a moderator corrects a shelter and then approves it', async ({ page, device, stack }) => {
+  await submitShelter(stack);
+  await openQueue(device, stack);
+  await openQueueItem(page);
+
+  await page.getByRole('button', { name: /^Correct details/ }).click();
+  await getButton(page, 'Change: Name and details').click();
+  await page.getByRole('textbox', { name: 'Name', exact: true }).fill('Pine Street School');
+  await getButton(page, 'Continue').click();
+  await expect(page.getByText('What does it offer?')).toBeVisible();
+  await getButton(page, 'Continue').click();
+  await getButton(page, 'Save changes').click();
+  await expect(page.getByText('Corrected Pine Street Gym')).toBeVisible();
+  await getButton(page, 'Approve').click();
+  await confirmSheet(page, 'Approve shelter');
+
+  expect(await stack.query('SELECT name, status FROM shelters')).toEqual([
+    { name: 'Pine Street School', status: 'verified' },
+  ]);
 });

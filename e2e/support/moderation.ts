@@ -4,7 +4,7 @@ import { SAMPLE_POSITION } from '../../dev/sampleTown';
 import type { Stack } from '../../dev/stack';
 import { ApiClient } from '../../dev/stack/apiClient';
 import type { Decision, NewShelter, ReportInput } from '../../src/api/generated/api';
-import { getButton, openCommunityTab } from './community';
+import { getButton, getVisibleText, openCommunityTab } from './community';
 import type { Device } from './device';
 import { launchSignedIn } from './signIn';
 
@@ -65,9 +65,8 @@ export async function openQueue(device: Device, stack: Stack): Promise<void> {
 
 export async function openQueueItem(page: Page, name = SHELTER_NAME): Promise<void> {
   await page
-    .getByRole('button', {
-      name: new RegExp(`^${name}, (Awaiting|Reported|Hidden by|Disputed, still)`),
-    })
+    .getByRole('button')
+    .filter({ has: getVisibleText(page, name) })
     .click();
   await expect(page.getByRole('heading', { name, exact: true })).toBeVisible();
 }

@@ -5,7 +5,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 
 import { useShelterMediaPagesInfiniteQuery } from '../../../api/communityApi';
 import { Button, Section, Touchable } from '../../../components/common';
-import { MediaThumbnail } from '../../../components/community/MediaThumbnail';
+import { appendDuration, MediaThumbnail } from '../../../components/community/MediaThumbnail';
 import { SectionError } from '../../../components/community/SectionError';
 import { usePages } from '../../../hooks/usePages';
 import { spacing } from '../../../theme';
@@ -36,7 +36,10 @@ export function MediaSection({ item: { shelter }, onRequest }: ReviewSectionProp
         renderItem={({ item: media, index }) => (
           <View>
             <Touchable
-              aria-label={t(`community:media.open.${media.kind}`, { position: index + 1 })}
+              aria-label={appendDuration(
+                t(`community:media.open.${media.kind}`, { position: index + 1 }),
+                media,
+              )}
               onPress={() =>
                 navigation.navigate('MediaViewer', { shelterId: shelter.id, mediaId: media.id })
               }

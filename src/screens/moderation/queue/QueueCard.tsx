@@ -30,11 +30,7 @@ export function QueueCard({ item, now, onPress }: QueueCardProps): ReactNode {
     item.reportCount > 0 ? t('queue.reports', { count: item.reportCount, reasons }) : origin;
 
   return (
-    <Card
-      edgeTone={appearance.tone}
-      accessibilityLabel={[item.name, category, summary, age].join(', ')}
-      onPress={onPress}
-    >
+    <Card edgeTone={appearance.tone} onPress={onPress}>
       <View style={styles.header}>
         <Pill {...appearance} label={category} />
         <Text variant="caption" color="textSecondary">
