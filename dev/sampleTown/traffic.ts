@@ -1,6 +1,7 @@
 /** A stand-in for an operator's segment-speed feed: a traffic jam in the sample town's centre. */
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { clearInterval, setInterval } from 'node:timers';
 
 import { getDistanceMeters } from '../../src/domain/coordinates';
 import { createSampleTown, getGridCoordinates } from './index';
