@@ -1,7 +1,6 @@
 /** A stand-in for an operator's segment-speed feed: a traffic jam in the sample town's centre. */
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { clearInterval, setInterval } from 'node:timers';
 
 import { getDistanceMeters } from '../../src/domain/coordinates';
 import { createSampleTown, getGridCoordinates } from './index';
@@ -51,7 +50,7 @@ export async function writeSampleSpeeds(outputPath: string): Promise<void> {
 export async function startSampleTraffic(directory: string): Promise<SampleTraffic> {
   const speedsPath = path.join(directory, 'sample-speeds.csv');
   await writeSampleSpeeds(speedsPath);
-  const timer = setInterval(() => void writeSampleSpeeds(speedsPath), REFRESH_INTERVAL_MS).unref();
+  const timer = setInterval(() => void writeSampleSpeeds(speedsPath), REFRESH_INTERVAL_MS);
   return {
     environment: { TRAFFIC_SPEEDS_SOURCE: speedsPath },
     stop: async () => clearInterval(timer),
