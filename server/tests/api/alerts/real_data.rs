@@ -13,8 +13,8 @@ use rand::seq::IndexedRandom;
 use serde_json::{Value, json};
 
 use super::fixtures::{AlertBuilder, Place};
-use super::scenario::{Scenario, query_count};
-use crate::support::{TestApp, get_real_data_path};
+use super::scenario::{Scenario, query_count, set_alerts};
+use crate::support::{TestApp, get_real_data_path, wait_until};
 
 const EARLIER_SNAPSHOT: &str = "nws/alerts/national_2025-03-17T1608Z.json.gz";
 const LATER_SNAPSHOT: &str = "nws/alerts/national_2025-03-17T1709Z.json.gz";
@@ -162,6 +162,18 @@ fn compute_expected_ids(areas: &[ExpectedArea], (lat, lon): Place) -> BTreeSet<S
         .collect()
 }
 
+/// A snapshot names about 1,800 zones. Waiting for them in stages gives each stage its own timeout.
+async fn publish_snapshot(scenario: &Scenario, alerts: &[AlertBuilder]) {
+    set_alerts(&scenario.nws, &Vec::from_iter(alerts));
+    for zone_count in [1, 400, 800, 1200, 1600] {
+        wait_until("more zones", async || {
+            query_count(&scenario.app.pool, "SELECT count(*) FROM alert_zones").await >= zone_count
+        })
+        .await;
+    }
+    scenario.wait_for_poll().await;
+}
+
 async fn assert_snapshot_matches(relative_path: &str, expected_stored_count: i64) {
     let zones = read_zones();
     let scenario = Scenario::start().await;
@@ -170,11 +182,17 @@ async fn assert_snapshot_matches(relative_path: &str, expected_stored_count: i64
         scenario.nws.lock_state().set_zone(key, geometry);
     }
 
-    scenario.publish_alerts(&Vec::from_iter(&alerts)).await;
+    publish_snapshot(&scenario, &alerts).await;
 
     assert_eq!(
         query_count(&scenario.app.pool, "SELECT count(*) FROM alerts").await,
         expected_stored_count
+    );
+    let max_outline_query = "SELECT max(length(outline::text))::bigint FROM alerts";
+    let max_outline_bytes = query_count(&scenario.app.pool, max_outline_query).await;
+    assert!(
+        max_outline_bytes < 4000,
+        "an outline has {max_outline_bytes} bytes"
     );
     let areas: Vec<_> = alerts
         .iter()
@@ -208,8 +226,8 @@ async fn consecutive_snapshots_end_the_34_replaced_messages_and_none_that_is_lis
     let (later, shift) = read_snapshot(LATER_SNAPSHOT, None);
     let (earlier, _) = read_snapshot(EARLIER_SNAPSHOT, Some(shift));
 
-    scenario.publish_alerts(&Vec::from_iter(&earlier)).await;
-    scenario.publish_alerts(&Vec::from_iter(&later)).await;
+    publish_snapshot(&scenario, &earlier).await;
+    publish_snapshot(&scenario, &later).await;
 
     let ended_ids: Vec<String> = sqlx::query_scalar("SELECT id FROM alerts WHERE is_ended")
         .fetch_all(&scenario.app.pool)
