@@ -56,14 +56,17 @@ async fn replace_area_parts(
     Ok(())
 }
 
-/// An issued polygon is kept exactly. Zones are merged and simplified to 1% of the area's width,
-/// which leaves about a hundred vertices.
+/// An issued polygon is kept exactly. Zones are merged and simplified in proportion to their width
+/// and perimeter, which leaves at most a few hundred vertices.
 async fn update_outline(connection: &mut PgConnection, alert_id: &str) -> anyhow::Result<()> {
     let geojson = sqlx::query_scalar!(
         "SELECT ST_AsGeoJSON(coalesce(alert.polygon, (
-             SELECT ST_Simplify(ST_Union(geometry), sqrt(sum(ST_Area(geometry))) / 100)
-             FROM alert_required_zones JOIN alert_zones ON key = zone_key
-             WHERE alert_id = alert.id AND zone_key <> ALL (alert.ended_zone_keys)
+             SELECT ST_Simplify(area, greatest(sqrt(ST_Area(area)) / 100, ST_Perimeter(area) / 1000))
+             FROM (
+                 SELECT ST_Union(geometry) AS area
+                 FROM alert_required_zones JOIN alert_zones ON key = zone_key
+                 WHERE alert_id = alert.id AND zone_key <> ALL (alert.ended_zone_keys)
+             ) zones
          )))
          FROM alerts alert WHERE id = $1",
         alert_id,
