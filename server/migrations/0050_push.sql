@@ -30,7 +30,7 @@ CREATE INDEX push_places_location_index ON push_places USING gist (location);
 -- No foreign keys: checking them per row would cost more than the fan-out itself. Readers join
 -- both parents, registration ids are never reused, and the purge job deletes orphans.
 CREATE TABLE push_deliveries (
-    id bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY,
+    id bigint GENERATED ALWAYS AS IDENTITY,
     registration_id bigint NOT NULL,
     kind delivery_kind NOT NULL,
     alert_id text,
@@ -44,11 +44,10 @@ CREATE TABLE push_deliveries (
     -- NULL for a delivery that lasts as long as its alert is active.
     expires_at timestamptz,
     acknowledged_at timestamptz,
+    PRIMARY KEY (registration_id, id),
     UNIQUE (event_id, registration_id, threat_level)
 );
 
-CREATE INDEX push_deliveries_pending_index ON push_deliveries (registration_id)
-WHERE acknowledged_at IS NULL;
 CREATE UNIQUE INDEX push_deliveries_destination_warning_index
 ON push_deliveries (event_id, registration_id, shelter_id)
 WHERE destination_problem = 'in_warning_area';

@@ -1,6 +1,7 @@
 //! NWS alerts: the national poll, event tracking and matching by location.
 
 mod areas;
+mod cells;
 mod classification;
 mod config;
 mod coverage;

@@ -1,5 +1,7 @@
 //! The value types of an alert and the shapes that the API returns.
 
+use std::sync::Arc;
+
 use chrono::{DateTime, Utc};
 use serde::{Deserialize, Serialize};
 use sqlx::types::Json;
@@ -104,7 +106,8 @@ pub struct Alert {
 #[serde(rename_all = "camelCase")]
 pub struct AlertList {
     /// Most urgent first.
-    pub items: Vec<Alert>,
+    #[schema(value_type = Vec<Alert>)]
+    pub items: Vec<Arc<Alert>>,
     /// The last successful check with NWS, or null if there has been none.
     #[schema(required)]
     pub checked_at: Option<DateTime<Utc>>,

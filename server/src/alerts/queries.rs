@@ -1,26 +1,38 @@
 //! The reads behind the alert endpoints.
 
-use geo::Point;
+use geo::Rect;
 use sqlx::PgPool;
 
 use super::model::{Alert, AlertDetail};
 
-/// Returns the active alerts that cover `point` or have one of `extra_ids`.
-pub async fn list_active_ids(
-    pool: &PgPool,
-    point: Point,
-    extra_ids: &[String],
-) -> sqlx::Result<Vec<String>> {
-    sqlx::query_scalar!(
-        r#"SELECT id AS "id!" FROM active_alert_areas WHERE ST_Intersects(geometry, ST_Point($1, $2, 4326))
-           UNION
-           SELECT id FROM active_alerts WHERE id = ANY ($3)"#,
-        point.x(),
-        point.y(),
-        extra_ids,
+pub struct AreaPart {
+    pub alert_id: String,
+    pub geojson: String,
+}
+
+pub async fn list_active_area_parts(pool: &PgPool, bounds: Rect) -> sqlx::Result<Vec<AreaPart>> {
+    sqlx::query_as!(
+        AreaPart,
+        r#"SELECT id AS "alert_id!", ST_AsGeoJSON(geometry) AS "geojson!"
+           FROM active_alert_areas
+           WHERE geometry && ST_MakeEnvelope($1, $2, $3, $4, 4326)"#,
+        bounds.min().x,
+        bounds.min().y,
+        bounds.max().x,
+        bounds.max().y,
     )
     .fetch_all(pool)
     .await
+}
+
+pub async fn list_active_alerts_by_id(pool: &PgPool, ids: &[String]) -> sqlx::Result<Vec<Alert>> {
+    let active_ids = sqlx::query_scalar!(
+        r#"SELECT id AS "id!" FROM active_alerts WHERE id = ANY ($1)"#,
+        ids
+    )
+    .fetch_all(pool)
+    .await?;
+    list_alerts_by_id(pool, &active_ids).await
 }
 
 /// Returns the alerts with `ids`, most urgent first.

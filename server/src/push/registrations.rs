@@ -155,11 +155,10 @@ async fn change_destination(
     Ok(())
 }
 
-/// Acknowledged deliveries no longer lead to a device and are left to the purge job.
 pub async fn delete_registration(pool: &PgPool, token: &DeviceToken) -> sqlx::Result<()> {
     sqlx::query!(
         "WITH deleted AS (DELETE FROM push_registrations WHERE token_hash = $1 RETURNING id)
-         DELETE FROM push_deliveries USING deleted WHERE registration_id = deleted.id AND acknowledged_at IS NULL",
+         DELETE FROM push_deliveries USING deleted WHERE registration_id = deleted.id",
         token.as_hash(),
     )
     .execute(pool)

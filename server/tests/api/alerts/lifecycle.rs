@@ -36,6 +36,27 @@ async fn an_alert_past_its_ends_is_not_listed() {
 }
 
 #[tokio::test]
+async fn a_cached_alert_is_dropped_when_it_ends() {
+    let scenario = Scenario::start().await;
+    scenario
+        .publish_alerts(&[&AlertBuilder::new("Flood Warning")])
+        .await;
+    sqlx::query("UPDATE alerts SET expires_at = now() + interval '3 seconds'")
+        .execute(&scenario.app.pool)
+        .await
+        .unwrap();
+    scenario.list_alerts(HOUSTON).await;
+
+    let pool = &scenario.app.pool;
+    wait_until("the end", async || {
+        query_count(pool, "SELECT count(*) FROM active_alerts").await == 0
+    })
+    .await;
+
+    assert!(scenario.list_alerts(HOUSTON).await.is_empty());
+}
+
+#[tokio::test]
 async fn the_detail_of_a_replaced_alert_is_its_update() {
     let scenario = Scenario::start().await;
     let original = AlertBuilder::new("Flood Warning");
@@ -89,8 +110,10 @@ async fn an_alert_is_withdrawn_at_its_tenth_missed_poll_and_restored_when_listed
         .await
         .unwrap();
 
-    scenario.wait_for_poll().await;
-    assert!(scenario.list_alerts(HOUSTON).await.is_empty());
+    wait_until("the withdrawal", async || {
+        scenario.list_alerts(HOUSTON).await.is_empty()
+    })
+    .await;
 
     scenario.publish_alerts(&[&warning, &unrelated]).await;
     assert_eq!(scenario.list_alert_ids(HOUSTON).await, [warning.get_id()]);
