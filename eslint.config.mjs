@@ -40,7 +40,7 @@ export default defineConfig(
   globalIgnores([
     'android/',
     'ios/',
-    'server/',
+    'server/target/',
     'out/',
     '.data/',
     'coverage/',

@@ -29,7 +29,7 @@ test('offline, a search without accents opens the cached detail', async ({ page,
   await device.setOffline(true);
 
   await searchPlace(page, 'SENORA');
-  await page.getByRole('button', { name: 'Iglesia Nuestra Señora del Mar', exact: true }).click();
+  await page.getByRole('button', { name: /^Iglesia Nuestra Señora del Mar, .*Sample Bay/ }).click();
 
   await expect(page.getByRole('heading', { name: 'Iglesia Nuestra Señora del Mar' })).toBeVisible();
 });

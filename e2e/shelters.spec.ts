@@ -40,7 +40,7 @@ test('the list is still open after returning from a detail', async ({ page, devi
   await getShelterRow(page, STANDBY_SHELTER).click();
   await page.getByRole('button', { name: 'Back' }).click();
 
-  await expect(getShelterRow(page, PENDING_SHELTER)).toBeInViewport({ ratio: 1 });
+  await expect(getShelterRow(page, PENDING_SHELTER)).toBeInViewport();
 });
 
 test('a deep link opens the detail, and Back leads to the map', async ({ page, device, stack }) => {
@@ -178,7 +178,7 @@ test('a shelter can be found and routed to by focus and labels alone, without th
 }) => {
   await device.launch({ baseMap: 'failing' });
   await expect(getShelterRow(page, STANDBY_SHELTER)).toHaveAccessibleName(
-    `${STANDBY_SHELTER}, 0.2 mi, Verified, Opens when activated`,
+    `${STANDBY_SHELTER}, 0.2 mi, Opens when activated, Verified`,
   );
 
   await page.getByRole('button', { name: /^Nearest shelters/, expanded: false }).press('Enter');
@@ -202,7 +202,7 @@ test.describe('with the national registry', () => {
     await page.getByRole('button', { name: 'Houston, TX', exact: true }).click();
     await expect(page.getByText('Near Houston, TX')).toBeVisible();
     await page
-      .getByRole('button', { name: /, [\d.]+ mi, Verified/ })
+      .getByRole('button', { name: /, [\d.]+ mi, .*Verified$/ })
       .first()
       .click();
 

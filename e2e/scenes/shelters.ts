@@ -20,7 +20,9 @@ export const scenes: Scene[] = [
       await expect(getShelterRow(page, OPEN_SHELTER)).toBeVisible();
       await capture('map');
       await searchPlace(page, 'harbor');
-      await expect(page.getByRole('button', { name: /^Harbor Chapel Hall/ }).first()).toBeVisible();
+      await expect(
+        page.getByRole('button', { name: /^Harbor Chapel Hall, .*Sample Bay/ }),
+      ).toBeVisible();
       await capture('search');
       await page.getByRole('button', { name: 'Clear search' }).click();
       await waitForCachedShelter(page, OPEN_SHELTER);
@@ -110,7 +112,7 @@ export const scenes: Scene[] = [
     name: 'national registry',
     options: { dataset: 'real' },
     async run({ page, device, capture }) {
-      const firstRow = page.getByRole('button', { name: /, [\d.]+ mi, Verified/ }).first();
+      const firstRow = page.getByRole('button', { name: /, [\d.]+ mi, .*Verified$/ }).first();
       await device.launch();
       await expect(page.getByRole('button', { name: /^Pin: / }).first()).toBeAttached();
       await capture('registry-map');

@@ -2,9 +2,6 @@ import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { getDistanceMeters } from '../../domain/coordinates';
-import { useDeviceLocation } from '../../hooks/useDeviceLocation';
-import { useFormatters } from '../../hooks/useFormatters';
 import { usePlaceSuggestions, type PlaceSuggestion } from '../../hooks/usePlaceSuggestions';
 import { sizes, spacing, useTheme } from '../../theme';
 import { Button, Icon, Text, Touchable } from '../common';
@@ -27,8 +24,6 @@ export function PlaceSuggestionList({
   const { t } = useTranslation(['shelters', 'common']);
   const { colors } = useTheme();
   const { height } = useWindowDimensions();
-  const { formatDistance } = useFormatters();
-  const { position } = useDeviceLocation();
   const { suggestions, status, retry } = usePlaceSuggestions(query);
   const placeToSelect = shouldSelectFirst && status === 'complete' ? suggestions[0] : undefined;
   const hasMessage = suggestions.length === 0 || status === 'offline' || status === 'failed';
@@ -50,7 +45,7 @@ export function PlaceSuggestionList({
       {suggestions.map(place => (
         <Touchable
           key={`${place.label}:${place.lat}:${place.lon}`}
-          aria-label={place.label}
+          aria-label={place.locality ? `${place.name}, ${place.locality}` : place.name}
           onPress={() => onSelect(place)}
           style={styles.row}
         >
@@ -67,11 +62,6 @@ export function PlaceSuggestionList({
               </Text>
             ) : null}
           </View>
-          {position && (
-            <Text variant="caption" color="textSecondary">
-              {formatDistance(getDistanceMeters(position, place))}
-            </Text>
-          )}
         </Touchable>
       ))}
       {hasMessage && (

@@ -53,12 +53,14 @@ export function ShelterRow({
     shelter.disputed && t('status.disputed'),
     note,
   ].filter(caveat => typeof caveat === 'string');
+  const showsOperatingStatus = isVerified || operating.status !== 'unknown';
+  // Voice control needs the label to start with the visible text, in its order.
   const spokenParts = [
     shelter.name,
     distance,
-    isVerified && statusName,
-    operating.text,
+    showsOperatingStatus && operating.text,
     ...caveats,
+    isVerified && statusName,
   ];
 
   return (
@@ -75,7 +77,7 @@ export function ShelterRow({
           </Text>
           {distance && <Text variant="label">{distance}</Text>}
         </View>
-        {(isVerified || operating.status !== 'unknown') && (
+        {showsOperatingStatus && (
           <View style={styles.statusLine}>
             {isVerified && <Icon name="shield-check" size={15} color="primary" />}
             <Text variant="secondary" color="textSecondary" style={styles.text}>

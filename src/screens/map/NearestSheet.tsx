@@ -2,7 +2,6 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -34,7 +33,6 @@ export function NearestSheet({
   children,
 }: NearestSheetProps): ReactNode {
   const styles = useStyles();
-  const isFocused = useIsFocused();
   const isExpanded = index === SHEET_INDEX.expanded;
 
   return (
@@ -48,7 +46,8 @@ export function NearestSheet({
       accessibilityLabel={null}
       handleComponent={null}
       backgroundComponent={SheetBackground}
-      onChange={nextIndex => isFocused && nextIndex >= 0 && onIndexChange(nextIndex)}
+      // A sheet whose container has no size reports the first index, at position 0.
+      onChange={(nextIndex, position) => position > 0 && nextIndex >= 0 && onIndexChange(nextIndex)}
     >
       <NearestSheetHeader
         origin={origin}
