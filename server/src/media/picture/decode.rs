@@ -22,9 +22,6 @@ pub struct DecodedImage {
 }
 
 pub fn decode_image(bytes: &[u8], format: ImageFormat) -> Result<DecodedImage, Rejection> {
-    if format == ImageFormat::Jpeg && is_truncated_jpeg(bytes) {
-        return Err(Rejection::unreadable("the JPEG image is truncated"));
-    }
     let mut limits = Limits::default();
     limits.max_alloc = Some(MAX_DECODED_BYTES);
     let mut reader = ImageReader::with_format(Cursor::new(bytes), format);
@@ -48,21 +45,6 @@ pub fn decode_image(bytes: &[u8], format: ImageFormat) -> Result<DecodedImage, R
         orientation,
         icc_profile,
     })
-}
-
-/// The decoder fills missing rows with grey instead of failing, so look for the end marker.
-/// The search starts after the header segments, which can embed a complete thumbnail.
-fn is_truncated_jpeg(bytes: &[u8]) -> bool {
-    const START_OF_SCAN: u8 = 0xDA;
-    const END_OF_IMAGE: [u8; 2] = [0xFF, 0xD9];
-    let mut remaining = bytes.get(2..).unwrap_or_default();
-    while let [0xFF, marker @ 0..=0xFE, length_high, length_low, ..] = *remaining
-        && marker != START_OF_SCAN
-    {
-        let segment_length = 2 + usize::from(u16::from_be_bytes([length_high, length_low]));
-        remaining = remaining.get(segment_length..).unwrap_or_default();
-    }
-    !remaining.windows(2).rev().any(|pair| pair == END_OF_IMAGE)
 }
 
 /// JPEG has no transparency, and dropping the alpha channel would turn it black.

@@ -104,9 +104,20 @@ async fn the_location_is_removed_from_exif_xmp_and_trailing_data() {
 }
 
 #[tokio::test]
-async fn the_colour_profile_is_kept() {
+async fn a_compact_upright_jpeg_loses_its_location_and_is_not_compressed_again() {
+    let mut tagged = create_jpeg_with(|encoder| encoder.add_exif_metadata(LOCATION).unwrap());
+    tagged.extend(LOCATION);
+
+    assert_eq!(upload_and_download(tagged).await, create_jpeg_with(|_| ()));
+}
+
+#[tokio::test]
+async fn the_colour_profile_survives_a_new_encoding() {
     let profile = [[0; 16].as_slice(), b"RGB ", &[0; 108]].concat();
-    let original = create_jpeg_with(|encoder| encoder.add_icc_profile(&profile).unwrap());
+    let original = create_jpeg_with(|encoder| {
+        encoder.add_icc_profile(&profile).unwrap();
+        encoder.add_exif_metadata(ROTATED_EXIF).unwrap();
+    });
 
     let stored = upload_and_download(original).await;
 
