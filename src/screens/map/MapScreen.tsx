@@ -79,7 +79,7 @@ export function MapScreen({ navigation }: TabScreenProps<'Map'>): ReactNode {
         <View style={styles.banner} onLayout={layout.handleBannerLayout}>
           <AlertBanner />
         </View>
-        {!layout.isCompact && <QuickFilters />}
+        {!layout.isCompact && sheetIndex !== SHEET_INDEX.expanded && <QuickFilters />}
       </View>
       <MapControls
         bottom={layout.mapPadding.bottom}
