@@ -83,7 +83,7 @@ async fn store_zones(
     sqlx::query!(
         "INSERT INTO alert_zones (key, geometry)
          SELECT key, ST_Multi(ST_Intersection(
-             ST_Buffer(make_valid_area(area), $3::float8, 'quad_segs=2'),
+             ST_Buffer(make_valid_area(area), $3::float8),
              ST_MakeEnvelope(-180, -90, 180, 90, 4326)
          ))
          FROM unnest($1::text[], $2::text[]) zone (key, area)

@@ -162,12 +162,20 @@ fn compute_expected_ids(areas: &[ExpectedArea], (lat, lon): Place) -> BTreeSet<S
         .collect()
 }
 
-/// A snapshot names about 1,800 zones. Waiting for them in stages gives each stage its own timeout.
+/// A snapshot names thousands of zones, so each batch of them gets its own timeout.
 async fn publish_snapshot(scenario: &Scenario, alerts: &[AlertBuilder]) {
+    let count_rows = async |sql| query_count(&scenario.app.pool, sql).await;
+    let count_zones = async || count_rows("SELECT count(*) FROM alert_zones").await;
+    let is_complete = async || {
+        count_rows("SELECT count(*) FROM alerts").await > 0
+            && count_rows("SELECT count(*) FROM active_alerts WHERE has_pending_zones").await == 0
+    };
+
     set_alerts(&scenario.nws, &Vec::from_iter(alerts));
-    for zone_count in [1, 400, 800, 1200, 1600] {
+    while !is_complete().await {
+        let zone_count = count_zones().await;
         wait_until("more zones", async || {
-            query_count(&scenario.app.pool, "SELECT count(*) FROM alert_zones").await >= zone_count
+            count_zones().await > zone_count || is_complete().await
         })
         .await;
     }
