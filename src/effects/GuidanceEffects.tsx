@@ -1,5 +1,7 @@
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { NavigationContainerRefContext } from '@react-navigation/native';
+import { use, useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 
 import { showErrorToast } from '../components/common';
 import { isDestinationExpired, type Destination } from '../domain/destination';
@@ -11,6 +13,7 @@ import { selectDestination, tripEnded } from '../store/slices/tripSlice';
 function DestinationWatch({ destination }: { destination: Destination }): null {
   const { t } = useTranslation('guidance');
   const dispatch = useAppDispatch();
+  const navigationContainer = use(NavigationContainerRefContext);
   const isExpired = isDestinationExpired(destination, useNow());
   const { problem } = useDestinationStatus(destination);
 
@@ -21,12 +24,15 @@ function DestinationWatch({ destination }: { destination: Destination }): null {
   }, [dispatch, isExpired]);
 
   const reportProblem = useEffectEvent(() => {
-    if (problem && !isExpired) {
-      showErrorToast(
-        t('trip.problemToast', {
-          problem: t(`trip.problems.${problem}`, { name: destination.name }),
-        }),
-      );
+    if (problem === null || isExpired) {
+      return;
+    }
+    const message = t(`trip.problems.${problem}`, { name: destination.name });
+    // On the map a toast would cover the backup's Route button.
+    if (navigationContainer?.getCurrentRoute()?.name === 'Map') {
+      AccessibilityInfo.announceForAccessibility(message);
+    } else {
+      showErrorToast(t('trip.problemToast', { problem: message }));
     }
   });
   useEffect(() => reportProblem(), [problem]);

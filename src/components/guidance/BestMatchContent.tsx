@@ -10,7 +10,7 @@ import { useGoToShelter } from '../../hooks/useGoToShelter';
 import { useSystemLinks } from '../../hooks/useSystemLinks';
 import { sizes, spacing } from '../../theme';
 import { Button, HelplineButtons, SkeletonList, Text, Touchable } from '../common';
-import { MatchReasons } from './MatchReasons';
+import { MatchCaveats, MatchReasons } from './MatchReasons';
 import { MatchRow } from './MatchRow';
 import { useMatchText } from './useMatchText';
 
@@ -72,6 +72,7 @@ export function BestMatchContent({ result, origin, label }: BestMatchContentProp
   }
   const { shelter } = primary;
   const { name, phone } = shelter;
+  const hazard = alert?.hazard ?? null;
   const heading =
     alert?.protectiveAction === 'take_cover'
       ? t('match.onlyIfExposed')
@@ -92,7 +93,8 @@ export function BestMatchContent({ result, origin, label }: BestMatchContentProp
           {describePosition(primary)}
         </Text>
       </Touchable>
-      <MatchReasons match={primary} hazard={alert?.hazard ?? null} />
+      {/* Only the caveats precede the buttons, which then fit on a small phone's sheet. */}
+      <MatchCaveats match={primary} hazard={hazard} />
       <View style={styles.actions}>
         <Button
           label={t(`match.go.${travel.mode}`)}
@@ -112,6 +114,7 @@ export function BestMatchContent({ result, origin, label }: BestMatchContentProp
           />
         )}
       </View>
+      <MatchReasons match={primary} hazard={hazard} />
       {backup && <MatchRow kind="backup" match={backup} origin={origin} mode={travel.mode} />}
     </>
   );

@@ -7,48 +7,72 @@ import { ACCOMMODATION_ICONS, HAZARD_ICONS } from '../../theme/icons';
 import { Pill, PillGroup } from '../common';
 import { OperatingStatusPill, ShelterStatusPill } from '../shelters/ShelterBadges';
 
-interface MatchReasonsProps {
+interface MatchPillsProps {
   match: ShelterMatch;
   hazard: Hazard | null;
 }
 
-/** Why a shelter was chosen, and what about it is not confirmed. */
-export function MatchReasons({ match, hazard }: MatchReasonsProps): ReactNode {
-  const { t } = useTranslation(['guidance', 'common']);
+function groupPills(pills: ReactNode[]): ReactNode {
+  return pills.some(Boolean) && <PillGroup>{pills}</PillGroup>;
+}
 
-  return (
-    <PillGroup>
-      {match.isConfirmedOpen ? (
-        <OperatingStatusPill shelter={match.shelter} />
-      ) : (
-        <Pill label={t('reasons.notConfirmedOpen')} tone="warning" icon="clock-alert-outline" />
-      )}
-      <ShelterStatusPill status={match.shelter.status} />
-      {hazard && (
-        <Pill
-          label={t(match.isHazardStated ? 'reasons.hazardStated' : 'reasons.hazardUnstated', {
-            hazard: t(`common:hazards.${hazard}`),
-          })}
-          tone={match.isHazardStated ? 'info' : 'warning'}
-          icon={HAZARD_ICONS[hazard]}
-        />
-      )}
-      {match.confirmedNeeds.map(need => (
-        <Pill
-          key={need}
-          label={t(`common:accommodation.${need}`)}
-          tone="info"
-          icon={ACCOMMODATION_ICONS[need]}
-        />
-      ))}
-      {match.unknownNeeds.map(need => (
-        <Pill
-          key={need}
-          label={t('reasons.unknownNeed', { need: t(`common:accommodation.${need}`) })}
-          tone="warning"
-          icon={ACCOMMODATION_ICONS[need]}
-        />
-      ))}
-    </PillGroup>
-  );
+/** What is not confirmed about a suggested shelter. */
+export function MatchCaveats({ match, hazard }: MatchPillsProps): ReactNode {
+  const { t } = useTranslation(['guidance', 'common']);
+  const { status } = match.shelter;
+
+  return groupPills([
+    !match.isConfirmedOpen && (
+      <Pill
+        key="open"
+        label={t('reasons.notConfirmedOpen')}
+        tone="warning"
+        icon="clock-alert-outline"
+      />
+    ),
+    status !== 'verified' && <ShelterStatusPill key="status" status={status} />,
+    hazard && !match.isHazardStated && (
+      <Pill
+        key="hazard"
+        label={t('reasons.hazardUnstated', { hazard: t(`common:hazards.${hazard}`) })}
+        tone="warning"
+        icon={HAZARD_ICONS[hazard]}
+      />
+    ),
+    ...match.unknownNeeds.map(need => (
+      <Pill
+        key={need}
+        label={t('reasons.unknownNeed', { need: t(`common:accommodation.${need}`) })}
+        tone="warning"
+        icon={ACCOMMODATION_ICONS[need]}
+      />
+    )),
+  ]);
+}
+
+/** What is confirmed about a suggested shelter. */
+export function MatchReasons({ match, hazard }: MatchPillsProps): ReactNode {
+  const { t } = useTranslation(['guidance', 'common']);
+  const { status } = match.shelter;
+
+  return groupPills([
+    match.isConfirmedOpen && <OperatingStatusPill key="open" shelter={match.shelter} />,
+    status === 'verified' && <ShelterStatusPill key="status" status={status} />,
+    hazard && match.isHazardStated && (
+      <Pill
+        key="hazard"
+        label={t('reasons.hazardStated', { hazard: t(`common:hazards.${hazard}`) })}
+        tone="info"
+        icon={HAZARD_ICONS[hazard]}
+      />
+    ),
+    ...match.confirmedNeeds.map(need => (
+      <Pill
+        key={need}
+        label={t(`common:accommodation.${need}`)}
+        tone="info"
+        icon={ACCOMMODATION_ICONS[need]}
+      />
+    )),
+  ]);
 }
