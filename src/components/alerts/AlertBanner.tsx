@@ -31,7 +31,7 @@ function Banner({ icon, tone, title, subtitle, note, onPress }: BannerProps): Re
 
   return (
     <Touchable
-      aria-label={[title, subtitle, note].filter(Boolean).join(', ')}
+      aria-label={[title, note, subtitle].filter(Boolean).join(', ')}
       onPress={onPress}
       style={[styles.banner, { backgroundColor: colors[fill] }]}
     >

@@ -25,11 +25,15 @@ export function AlertCard({ alert, now }: AlertCardProps): ReactNode {
   const { summary } = text.getAdvice(alert);
   const timeRange = text.formatTimeRange(alert.effective, alert.expires, now);
   const timeLeft = text.formatTimeLeft(alert.expires, now);
+  const time = timeLeft ? `${timeRange} · ${timeLeft}` : timeRange;
+  const headline =
+    alert.headline === alert.event ? null : t('englishHeadline', { headline: alert.headline });
+  const spokenParts = [eventName, severity, alert.areaDesc, summary, headline, time];
 
   return (
     <Card
       edgeTone={tone}
-      accessibilityLabel={[eventName, severity, summary, timeRange, alert.areaDesc].join(', ')}
+      accessibilityLabel={spokenParts.filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('AlertDetail', { alertId: alert.id })}
     >
       <View style={styles.header}>
@@ -48,16 +52,16 @@ export function AlertCard({ alert, now }: AlertCardProps): ReactNode {
       </View>
       <View style={styles.message}>
         <Text variant="bodyStrong">{summary}</Text>
-        {alert.headline !== alert.event && (
+        {headline !== null && (
           <Text variant="secondary" color="textSecondary" numberOfLines={3}>
-            {t('englishHeadline', { headline: alert.headline })}
+            {headline}
           </Text>
         )}
       </View>
       <View style={styles.time}>
         <Icon name="clock-outline" size={16} color="textSecondary" />
         <Text variant="secondary" color="textSecondary" style={styles.titles}>
-          {timeLeft ? `${timeRange} · ${timeLeft}` : timeRange}
+          {time}
         </Text>
       </View>
     </Card>

@@ -26,7 +26,7 @@ export function NotificationPrompt(): ReactNode {
         icon="bell-ring-outline"
         title={t('prompt.title')}
         subtitle={t('prompt.message')}
-        accessibilityLabel={t('prompt.label')}
+        accessibilityLabel={[t('prompt.title'), t('prompt.message'), t('prompt.action')].join(', ')}
         onPress={() => dispatch(enableNotifications())}
         trailing={
           <Text variant="label" color="info" maxFontSizeMultiplier={1.3}>
