@@ -12,6 +12,7 @@ const MIN_WORLD_POPULATION = 5000;
 /** GeoNames feature codes of historical, abandoned and destroyed places. */
 const EXCLUDED_FEATURE_CODES = new Set(['PPLH', 'PPLCH', 'PPLQ', 'PPLW']);
 const US_TERRITORIES = new Set(['PR', 'VI', 'GU', 'AS', 'MP']);
+const MAX_ZIP_OFFSET_DEGREES = 0.4;
 const TERRITORY_ZIP_PATTERN = /^(00[6-9]|969|96799)/;
 
 interface Entry {
@@ -110,8 +111,27 @@ function readTerritoryZipCodes(cities: Entry[]): Entry[] {
     });
 }
 
+/**
+ * GeoNames often gives a hamlet the population of its namesake in the same state. The namesake that
+ * has the ZIP code is the one that people mean, so the others are ranked below it.
+ */
+function demoteNamesakes(cities: Entry[], zipCodes: Entry[]): void {
+  const getLabel = (city: Entry): string => `${city.name}, ${city.locality}`;
+  const zipCodesByLabel = new Map(zipCodes.map(zip => [zip.locality, zip]));
+  const hasZipCode = (city: Entry): boolean => {
+    const zip = zipCodesByLabel.get(getLabel(city));
+    return !!zip && Math.hypot(zip.lat - city.lat, zip.lon - city.lon) < MAX_ZIP_OFFSET_DEGREES;
+  };
+  const populations = new Map(cities.filter(hasZipCode).map(city => [getLabel(city), city.population]));
+  for (const city of cities.filter(other => !hasZipCode(other))) {
+    const namesakePopulation = populations.get(getLabel(city)) ?? Infinity;
+    city.population = Math.min(city.population, Math.floor(namesakePopulation / 10));
+  }
+}
+
 const cities = readCities();
 const zipCodes = new Map([...readTerritoryZipCodes(cities), ...readStateZipCodes()].map(zip => [zip.name, zip]));
+demoteNamesakes(cities, [...zipCodes.values()]);
 // Sorting puts equal text together, which compresses better. Three decimals are about 100 m.
 const getSortKey = (entry: Entry): string => [entry.kind, entry.keywords, entry.locality, entry.name].join();
 const entries = [...cities, ...zipCodes.values()]

@@ -10,11 +10,11 @@ use uuid::Uuid;
 
 use super::model::{Match, Place, PlaceKind};
 use super::ranking::{Pattern, TYPO_PENALTY, score_match, score_proximity};
-use super::words::{list_equivalents, list_single_edits, split_words};
+use super::typos::list_corrected_queries;
+use super::words::split_words;
 
 /// A shorter query has too many neighbors for a typo to be guessed.
 const MIN_TYPO_QUERY_LENGTH: usize = 4;
-const TYPO_WORD_LENGTHS: std::ops::RangeInclusive<usize> = 2..=20;
 
 #[derive(Clone, Copy)]
 pub struct IndexLimits {
@@ -126,26 +126,19 @@ impl PlaceIndex {
 
     /// The best `limit` matches, best first. One typo is allowed when too few match exactly.
     pub fn search(&self, words: &[String], origin: Option<Point>, limit: usize) -> Vec<Match> {
+        let query_length: usize = words.iter().map(String::len).sum();
         let mut patterns = words
             .iter()
-            .map(|word| Pattern {
-                words: list_equivalents(word),
-                prefix: None,
-            })
+            .map(|word| Pattern::from_word(word))
             .collect_vec();
-        let query_length: usize = words.iter().map(String::len).sum();
         if let (Some(pattern), Some(word)) = (patterns.last_mut(), words.last()) {
             pattern.prefix = (query_length >= self.limits.min_prefix_length).then_some(word);
         }
 
         let mut scores = self.score_entries(&patterns, origin);
         if scores.len() < limit && query_length >= MIN_TYPO_QUERY_LENGTH {
-            for (word_index, word) in words.iter().enumerate() {
-                let mut corrected = patterns.clone();
-                corrected[word_index] = Pattern {
-                    words: self.list_corrections(word),
-                    prefix: None,
-                };
+            let find_word = |word: &str| Some(self.postings.get_key_value(word)?.0.as_str());
+            for corrected in list_corrected_queries(words, &patterns, find_word) {
                 let corrected_scores = self.score_entries(&corrected, origin).into_iter();
                 scores.extend(corrected_scores.map(|(score, index)| (score - TYPO_PENALTY, index)));
             }
@@ -163,20 +156,6 @@ impl PlaceIndex {
                     place: self.get_place(entry_index)?,
                 })
             })
-            .collect()
-    }
-
-    /// The indexed words that are one edit away. Numbers are never corrected.
-    fn list_corrections(&self, word: &str) -> Vec<&str> {
-        if !TYPO_WORD_LENGTHS.contains(&word.len())
-            || word.starts_with(|first: char| first.is_ascii_digit())
-        {
-            return Vec::new();
-        }
-        let edits = list_single_edits(word);
-        edits
-            .iter()
-            .filter_map(|edit| Some(self.postings.get_key_value(edit)?.0.as_str()))
             .collect()
     }
 

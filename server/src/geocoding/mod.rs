@@ -12,6 +12,7 @@ mod model;
 mod queries;
 mod ranking;
 mod sync;
+mod typos;
 mod words;
 
 use utoipa_actix_web::service_config::ServiceConfig;

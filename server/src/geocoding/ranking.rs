@@ -2,6 +2,8 @@
 
 use geo::{Distance, Haversine, Point};
 
+use super::words::list_equivalents;
+
 const COVERAGE_WEIGHT: f32 = 20.0;
 const WHOLE_NAME_BONUS: f32 = 20.0;
 const FIRST_WORD_BONUS: f32 = 10.0;
@@ -30,7 +32,14 @@ pub struct Pattern<'a> {
     pub prefix: Option<&'a str>,
 }
 
-impl Pattern<'_> {
+impl<'a> Pattern<'a> {
+    pub fn from_word(word: &'a str) -> Self {
+        Self {
+            words: list_equivalents(word),
+            prefix: None,
+        }
+    }
+
     fn equals(&self, word: &str) -> bool {
         self.words.contains(&word)
     }
@@ -41,18 +50,20 @@ impl Pattern<'_> {
 }
 
 /// `None` unless every pattern matches a word of the name, each word once, or else a word of the
-/// context: the city, state and country. Both texts are space-separated normalized words.
+/// context: the city, state and country. The first pattern must match the name. Both texts are
+/// space-separated normalized words.
 pub fn score_match(patterns: &[Pattern], name: &str, context: &str) -> Option<f32> {
     let mut matched_words = 0_u64;
     let mut matched_length = 0;
     let mut score = 0.0;
 
-    for pattern in patterns {
+    for (pattern_index, pattern) in patterns.iter().enumerate() {
         let mut unmatched_words = name
             .split_ascii_whitespace()
             .zip(0..u64::BITS)
             .filter(move |(_, index)| matched_words & (1 << index) == 0);
-        let mut context_words = context.split_ascii_whitespace();
+        let mut context_words =
+            if pattern_index == 0 { "" } else { context }.split_ascii_whitespace();
 
         if let Some((word, index)) = unmatched_words
             .clone()

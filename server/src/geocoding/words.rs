@@ -1,7 +1,5 @@
 //! Splits names and queries into comparable words.
 
-use std::iter::once;
-
 /// Words in one group match each other.
 #[rustfmt::skip]
 const ABBREVIATIONS: [&[&str]; 20] = [
@@ -29,31 +27,6 @@ pub fn list_equivalents(word: &str) -> Vec<&str> {
     group.map_or_else(|| vec![word], |group| group.to_vec())
 }
 
-/// Every other word that one deleted, swapped, replaced or inserted letter makes of an ASCII word.
-pub fn list_single_edits(word: &str) -> Vec<String> {
-    const LETTERS: &str = "abcdefghijklmnopqrstuvwxyz";
-    let letters = (0..LETTERS.len()).map(|index| &LETTERS[index..=index]);
-    let mut edits = Vec::new();
-    for index in 0..=word.len() {
-        let (head, tail) = word.split_at(index);
-        edits.extend(letters.clone().map(|letter| [head, letter, tail].concat()));
-        if let Some((first, rest)) = tail.split_at_checked(1) {
-            edits.extend(
-                letters
-                    .clone()
-                    .chain(once(""))
-                    .map(|letter| [head, letter, rest].concat()),
-            );
-            edits.extend(
-                rest.split_at_checked(1)
-                    .map(|(second, rest)| [head, second, first, rest].concat()),
-            );
-        }
-    }
-    edits.retain(|edit| edit != word);
-    edits
-}
-
 #[cfg(test)]
 mod tests {
     use proptest::prelude::*;
@@ -78,12 +51,6 @@ mod tests {
 
     proptest! {
         #![proptest_config(ProptestConfig { rng_seed: RngSeed::Fixed(23), ..ProptestConfig::default() })]
-
-        #[test]
-        fn single_edits_are_the_words_at_edit_distance_one(word in "[a-c]{1,4}", other in "[a-c]{1,4}") {
-            let is_listed = list_single_edits(&word).contains(&other);
-            prop_assert_eq!(is_listed, strsim::osa_distance(&word, &other) == 1);
-        }
 
         #[test]
         fn words_are_lowercase_ascii(text in ".*") {

@@ -41,6 +41,28 @@ async fn one_typo_is_corrected() {
 }
 
 #[tokio::test]
+async fn a_missing_or_extra_space_is_corrected() {
+    let app = TestApp::spawn().await;
+
+    let cases = [
+        ("SanMateo", "San Mateo, CA"),
+        ("De Kalb IL", "DeKalb, IL"),
+        ("O Fallon, MO", "O'Fallon, MO"),
+    ];
+    assert_best_labels(&app, &cases).await;
+}
+
+#[tokio::test]
+async fn a_city_name_does_not_list_the_zip_codes_of_the_city() {
+    let app = TestApp::spawn().await;
+
+    let items = search_places(&app, "Saint Petersburg, Florida").await;
+
+    assert_eq!(items[0]["label"], "St. Petersburg, FL");
+    assert!(items.iter().all(|item| item["kind"] == "city"));
+}
+
+#[tokio::test]
 async fn abbreviations_equal_their_words() {
     let app = TestApp::spawn().await;
 
