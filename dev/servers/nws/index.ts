@@ -61,7 +61,8 @@ export async function startNwsServer({ port = 0, region }: NwsOptions = {}): Pro
     await once(polls, 'poll');
   }
 
-  const server = createServer((request, response) => {
+  // The default idle timeout of 5 seconds would close connections just as a poll reuses them.
+  const server = createServer({ keepAliveTimeout: 0 }, (request, response) => {
     handleRequest(request, response).catch((error: unknown) =>
       sendJson(response, 400, { detail: String(error) }),
     );
