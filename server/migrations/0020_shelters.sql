@@ -163,7 +163,8 @@ CREATE TABLE shelter_tombstones (
     source text NOT NULL,
     source_id text NOT NULL,
     -- The surviving shelter of a merge, which receives the record's operating status.
-    merged_into uuid REFERENCES shelters ON DELETE SET NULL,
+    -- Deleting that shelter releases the record, so that the next import recreates it.
+    merged_into uuid REFERENCES shelters ON DELETE CASCADE,
     PRIMARY KEY (source, source_id)
 );
 
@@ -187,27 +188,37 @@ LANGUAGE sql AS $$
     SELECT source, source_id, survivor_id FROM shelters WHERE id = duplicate_id AND source IS NOT NULL;
 $$;
 
--- Publishes the ids of changed rows that were public before or after the statement. Past 100 ids
--- the list is null, which keeps the payload under NOTIFY's 8,000-byte limit.
+-- Publishes an event when a row that was public before or after the statement changed. shelterIds
+-- lists the rows that the place index must reload, so it is empty after a status update. Past 100
+-- ids it is null, which keeps the payload under NOTIFY's 8,000-byte limit.
 CREATE FUNCTION publish_shelter_changes() RETURNS trigger LANGUAGE plpgsql AS $$
 DECLARE
     max_id_count CONSTANT integer := 100;
     shelter_ids uuid[];
+    has_public_update boolean := false;
 BEGIN
     IF TG_OP = 'INSERT' THEN
         shelter_ids := ARRAY(SELECT id FROM new_rows WHERE status <> 'hidden' LIMIT max_id_count + 1);
     ELSIF TG_OP = 'DELETE' THEN
         shelter_ids := ARRAY(SELECT id FROM old_rows WHERE status <> 'hidden' LIMIT max_id_count + 1);
     ELSE
+        has_public_update := EXISTS (SELECT FROM old_rows WHERE status <> 'hidden');
         shelter_ids := ARRAY(
-            SELECT id FROM old_rows WHERE status <> 'hidden'
-            UNION
-            SELECT id FROM new_rows WHERE status <> 'hidden'
+            SELECT id FROM (
+                SELECT id, name, address, lat, lon FROM new_rows WHERE status <> 'hidden'
+                EXCEPT
+                SELECT id, name, address, lat, lon FROM old_rows WHERE status <> 'hidden'
+            ) AS added_or_edited
+            UNION (
+                SELECT id FROM old_rows WHERE status <> 'hidden'
+                EXCEPT
+                SELECT id FROM new_rows WHERE status <> 'hidden'
+            )
             LIMIT max_id_count + 1
         );
     END IF;
 
-    IF cardinality(shelter_ids) > 0 THEN
+    IF has_public_update OR cardinality(shelter_ids) > 0 THEN
         PERFORM pg_notify('nearhaven_events', json_build_object(
             'type', 'sheltersChanged',
             'shelterIds', CASE WHEN cardinality(shelter_ids) <= max_id_count THEN shelter_ids END

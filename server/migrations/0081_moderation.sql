@@ -61,6 +61,24 @@ CREATE TRIGGER shelters_hide_disputed BEFORE UPDATE OF feed_open_at ON shelters
 FOR EACH ROW WHEN (NEW.disputed AND NEW.status <> 'hidden' AND NEW.feed_open_at IS NULL)
 EXECUTE FUNCTION hide_disputed_shelter();
 
+-- The reverse: a shelter that reports hid becomes disputed when a feed lists it as open.
+CREATE FUNCTION dispute_hidden_shelter() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    NEW.status := NEW.restored_status;
+    NEW.disputed := true;
+    NEW.review_version := NEW.review_version + 1;
+    INSERT INTO moderation_log (action, shelter_id, shelter_name, affected_user_id)
+    VALUES ('dispute', NEW.id, NEW.name, NEW.owner_id);
+    RETURN NEW;
+END $$;
+
+CREATE TRIGGER shelters_dispute_hidden BEFORE UPDATE OF feed_open_at ON shelters
+FOR EACH ROW WHEN (
+    NEW.status = 'hidden' AND NEW.flagged_at IS NOT NULL
+    AND NEW.feed_open_at > now() - interval '24 hours'
+)
+EXECUTE FUNCTION dispute_hidden_shelter();
+
 -- In priority order. `hidden` holds shelters that a moderator hid, which await no decision.
 CREATE TYPE queue_category AS ENUM ('disputed', 'auto_hidden', 'reported', 'pending', 'hidden');
 

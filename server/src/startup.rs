@@ -19,8 +19,8 @@ use crate::context::Context;
 use crate::database::{Pools, connect_database};
 use crate::events::EventBus;
 use crate::{
-    accounts, alerts, contributions, geocoding, http, imports, jobs, mail, media, push, realtime,
-    routing, shelters,
+    accounts, alerts, geocoding, http, imports, jobs, mail, media, operating_status, push,
+    realtime, routing, shelters,
 };
 
 /// Time that requests, and then jobs, get to finish at shutdown.
@@ -140,7 +140,7 @@ impl State {
 
 fn start_jobs(context: &Context) -> anyhow::Result<()> {
     jobs::start_jobs(context);
-    contributions::start_jobs(context)?;
+    operating_status::start_arrival_purge(context);
     imports::start_jobs(context)?;
     mail::start_jobs(context)?;
     push::start_jobs(context)

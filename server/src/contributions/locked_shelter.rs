@@ -104,7 +104,12 @@ pub async fn increment_review_version(
     Ok(())
 }
 
-fn is_visible(status: ShelterStatus, owner_id: Option<Uuid>, viewer: Option<&CurrentUser>) -> bool {
+/// A hidden shelter is visible only to its owner and to moderators.
+pub fn is_visible(
+    status: ShelterStatus,
+    owner_id: Option<Uuid>,
+    viewer: Option<&CurrentUser>,
+) -> bool {
     status != ShelterStatus::Hidden
         || viewer.is_some_and(|user| user.is_moderator() || owner_id == Some(user.id))
 }

@@ -14,23 +14,16 @@ use utoipa_actix_web::service_config::ServiceConfig;
 
 pub use author::Author;
 pub use locked_shelter::{
-    LockedShelter, ensure_shelter_visible, increment_review_version, lock_public_shelter,
-    lock_shelter, lock_visible_shelter,
+    LockedShelter, ensure_shelter_visible, increment_review_version, is_visible,
+    lock_public_shelter, lock_shelter, lock_visible_shelter,
 };
 pub use page::{PageQuery, SortKey, take_next_cursor};
 pub use quota::{QuotaKind, consume_quota};
 pub use shelters::{NearbyShelter, find_nearby_shelters};
-
-use crate::context::Context;
 
 pub fn register_routes(routes: &mut ServiceConfig) {
     routes
         .configure(shelters::register_routes)
         .configure(own::register_routes)
         .configure(blocks::register_routes);
-}
-
-pub fn start_jobs(context: &Context) -> anyhow::Result<()> {
-    crate::operating_status::start_arrival_purge(context);
-    Ok(())
 }

@@ -38,10 +38,10 @@ impl Geocoder {
             pool: context.pools.requests.clone(),
             indexes: DatabaseIndexes::load(context.pools.jobs.clone()).await?,
         });
-        let follower = geocoder.clone();
-        context.spawn_until_shutdown(
-            async move { follower.indexes.follow_events(subscription).await },
-        );
+        let subscriber = geocoder.clone();
+        context.spawn_until_shutdown(async move {
+            subscriber.indexes.process_events(subscription).await
+        });
         Ok(geocoder)
     }
 

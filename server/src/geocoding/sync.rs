@@ -1,4 +1,4 @@
-//! Keeps the indexes of shelters and local places in step with the database.
+//! Keeps the indexes of shelters and local places synchronized with the database.
 
 use std::collections::HashMap;
 use std::time::Duration;
@@ -82,7 +82,7 @@ impl DatabaseIndexes {
         Ok(indexes)
     }
 
-    pub async fn follow_events(&self, mut subscription: Subscription) {
+    pub async fn process_events(&self, mut subscription: Subscription) {
         loop {
             let event = subscription.receive().await;
             while let Err(error) = self.apply_event(&event).await {
@@ -109,6 +109,9 @@ impl DatabaseIndexes {
     }
 
     async fn update_shelters(&self, ids: &[Uuid]) -> Result<()> {
+        if ids.is_empty() {
+            return Ok(());
+        }
         let places = list_shelter_places(&self.pool, Some(ids)).await?;
         let mut shelters = self.shelters.write();
         for &id in ids {

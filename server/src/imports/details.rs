@@ -14,12 +14,11 @@ use super::values::{
 };
 use crate::shelters::model::{
     Accommodation, Category, Hazard, MAX_DESCRIPTION_LENGTH, MAX_NAME_LENGTH, MAX_TAG_COUNT,
-    MIN_NAME_LENGTH, OperatingStatus, ShelterStatus,
+    MAX_TAG_LENGTH, MIN_NAME_LENGTH, OperatingStatus, ShelterStatus,
 };
 
 const MAX_ADDRESS_LENGTH: usize = 200;
 const MAX_PHONE_LENGTH: usize = 40;
-const MAX_TAG_LENGTH: usize = 30;
 
 /// Each optional column of `shelters`, with the fields that supply it.
 const OPTIONAL_COLUMNS: [(&str, &[Field]); 15] = [

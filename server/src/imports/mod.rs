@@ -8,6 +8,7 @@ mod command;
 mod config;
 mod dataset;
 mod details;
+mod disputes;
 mod facility_name;
 mod feed;
 mod field;

@@ -8,6 +8,7 @@ use sqlx::PgConnection;
 use uuid::Uuid;
 
 use super::dataset::Dataset;
+use super::disputes::{lock_disputed_shelters, mail_automatic_hides};
 use super::plan::{Plan, create_plan};
 use super::queries;
 use super::report::ImportReport;
@@ -32,7 +33,7 @@ pub async fn store_dataset(
     source: String,
     mode: ImportMode,
     progress: &ProgressBar,
-) -> sqlx::Result<ImportReport> {
+) -> anyhow::Result<ImportReport> {
     let Dataset {
         records,
         absent_columns,
@@ -53,6 +54,7 @@ pub async fn store_dataset(
         mode == ImportMode::Registry,
     );
 
+    let disputed_ids = lock_disputed_shelters(connection).await?;
     let changed_ids = apply_plan(connection, &plan, &source, &absent_columns, progress).await?;
     let mut closed_count = 0;
     if mode == ImportMode::Feed {
@@ -65,6 +67,7 @@ pub async fn store_dataset(
             .collect_vec();
         closed_count = queries::close_unlisted_shelters(connection, &source, &listed_ids).await?;
     }
+    mail_automatic_hides(connection, &disputed_ids).await?;
 
     let updated_count = plan
         .matched_ids

@@ -11,10 +11,10 @@ use super::model::MediaItem;
 use super::queries::{self, SortKey};
 use super::{MediaService, errors};
 use crate::accounts::{CurrentUser, OptionalUser};
+use crate::contributions::ensure_shelter_visible;
 use crate::error::{ApiError, ApiResult};
 use crate::extract::ValidQuery;
 use crate::pagination::{decode_cursor, encode_cursor};
-use crate::shelters::errors::shelter_not_found;
 
 const DEFAULT_PAGE_SIZE: u8 = 30;
 
@@ -50,9 +50,7 @@ pub async fn list_shelter_media(
     service: web::Data<MediaService>,
 ) -> ApiResult<web::Json<MediaPage>> {
     let before = query.cursor.as_deref().map(parse_cursor).transpose()?;
-    if !queries::is_shelter_visible(&service.pool, *id, viewer.as_ref()).await? {
-        return Err(shelter_not_found());
-    }
+    ensure_shelter_visible(&service.pool, *id, viewer.as_ref()).await?;
     let page_size = usize::from(query.limit.unwrap_or(DEFAULT_PAGE_SIZE));
     let viewer_id = viewer.map(|user| user.id);
     let keys = queries::list_sort_keys(&service.pool, *id, viewer_id, before, page_size as i64 + 1)
@@ -87,13 +85,10 @@ pub async fn delete_media(
         .await?
         .ok_or_else(errors::media_not_found)?;
     if row.owner_id != user.id {
-        let is_visible =
-            queries::is_shelter_visible(&service.pool, row.shelter_id, Some(&user)).await?;
-        return Err(if is_visible {
-            ApiError::forbidden("only the uploader can delete a media item")
-        } else {
-            errors::media_not_found()
-        });
+        ensure_shelter_visible(&service.pool, row.shelter_id, Some(&user)).await?;
+        return Err(ApiError::forbidden(
+            "only the uploader can delete a media item",
+        ));
     }
     queries::delete_row(&service.pool, row.id).await?;
     Ok(HttpResponse::NoContent().finish())

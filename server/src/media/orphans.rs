@@ -6,7 +6,7 @@ use super::storage::MediaStorage;
 
 /// Lists files that are about to be stored, so that they are deleted if the process dies before
 /// the upload commits. The delay is far longer than storing a file can take.
-pub async fn list_pending_files(pool: &PgPool, paths: &[String]) -> sqlx::Result<()> {
+pub async fn insert_pending_files(pool: &PgPool, paths: &[String]) -> sqlx::Result<()> {
     sqlx::query!(
         "INSERT INTO orphaned_media_files (storage_path, delete_after)
          SELECT unnest($1::text[]), now() + interval '1 hour'",
@@ -28,7 +28,10 @@ pub async fn expire_pending_files(pool: &PgPool, paths: &[String]) -> sqlx::Resu
     .map(drop)
 }
 
-pub async fn unlist_files(executor: impl PgExecutor<'_>, paths: &[String]) -> sqlx::Result<()> {
+pub async fn delete_orphan_records(
+    executor: impl PgExecutor<'_>,
+    paths: &[String],
+) -> sqlx::Result<()> {
     sqlx::query!(
         "DELETE FROM orphaned_media_files WHERE storage_path = ANY($1)",
         paths
@@ -45,7 +48,7 @@ pub async fn delete_orphaned_files(
 ) -> anyhow::Result<()> {
     while let Some(path) = claim_due_file(pool).await? {
         storage.delete_file(&path).await?;
-        unlist_files(pool, &[path]).await?;
+        delete_orphan_records(pool, &[path]).await?;
     }
     Ok(())
 }

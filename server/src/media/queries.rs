@@ -4,7 +4,6 @@ use sqlx::PgPool;
 use uuid::Uuid;
 
 use super::model::{MediaKind, MediaRow};
-use crate::accounts::CurrentUser;
 
 /// Returns the rows in the order of `ids`, skipping ids that do not exist.
 pub async fn find_rows(pool: &PgPool, ids: &[Uuid]) -> sqlx::Result<Vec<MediaRow>> {
@@ -24,24 +23,6 @@ pub async fn find_rows(pool: &PgPool, ids: &[Uuid]) -> sqlx::Result<Vec<MediaRow
 
 pub async fn find_row(pool: &PgPool, id: Uuid) -> sqlx::Result<Option<MediaRow>> {
     Ok(find_rows(pool, &[id]).await?.pop())
-}
-
-/// A hidden shelter is visible only to its owner and to moderators.
-pub async fn is_shelter_visible(
-    pool: &PgPool,
-    shelter_id: Uuid,
-    viewer: Option<&CurrentUser>,
-) -> sqlx::Result<bool> {
-    sqlx::query_scalar!(
-        r#"SELECT EXISTS (
-               SELECT FROM shelters WHERE id = $1 AND (status <> 'hidden' OR owner_id = $2 OR $3)
-           ) AS "is_visible!""#,
-        shelter_id,
-        viewer.map(|user| user.id),
-        viewer.is_some_and(|user| user.is_moderator()),
-    )
-    .fetch_one(pool)
-    .await
 }
 
 /// The sort key of a list: `created_at` in microseconds since 1970, then the id.

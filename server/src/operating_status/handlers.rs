@@ -93,7 +93,8 @@ async fn log_moderator_change(
     }
     let entry = LogEntry {
         operating_status: Some(saved.operating_status),
-        ..LogEntry::for_shelter(ModerationAction::SetOperatingStatus, shelter).by(user, None)
+        ..LogEntry::for_shelter(ModerationAction::SetOperatingStatus, shelter)
+            .with_moderator(user, None)
     };
     record_action(transaction, &entry).await
 }

@@ -155,7 +155,7 @@ async fn queue_all_clears(connection: &mut PgConnection, message_id: &str) -> sq
                      WHERE place.registration_id = delivery.registration_id AND alert.event_id = message.event_id
                      OFFSET 0
                  )
-                 -- A device that left the area hears only when the whole event is over.
+                 -- A device that left the area is notified only when the whole event is over.
                  AND (
                      NOT EXISTS (SELECT FROM active_alerts WHERE event_id = message.event_id)
                      OR EXISTS (

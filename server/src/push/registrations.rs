@@ -120,7 +120,7 @@ async fn replace_places(
     Ok(())
 }
 
-/// Drops undelivered news of the previous destination. The device may have chosen the new one from
+/// Drops undelivered deliveries about the previous destination. The device may have chosen the new one from
 /// cached data, so an existing problem is reported at once.
 async fn change_destination(
     transaction: &mut PgConnection,

@@ -8,7 +8,6 @@ use validator::Validate;
 use super::ShelterService;
 use super::errors::shelter_not_found;
 use super::filter::ShelterFilter;
-use super::model::ShelterStatus;
 use super::nearest::{NearestSearch, find_nearest_page};
 use super::pins::list_markers;
 use super::queries::find_shelter;
@@ -17,6 +16,7 @@ use super::responses::{
 };
 use super::viewport::ViewportQuery;
 use crate::accounts::OptionalUser;
+use crate::contributions::is_visible;
 use crate::coordinates::{Latitude, Longitude};
 use crate::database::Pools;
 use crate::error::ApiResult;
@@ -137,13 +137,9 @@ pub async fn get_shelter(
     id: web::Path<Uuid>,
     OptionalUser(user): OptionalUser,
 ) -> ApiResult<web::Json<Shelter>> {
-    let is_visible = |shelter: &Shelter| {
-        shelter.summary.status != ShelterStatus::Hidden
-            || user.is_some_and(|user| user.is_moderator() || shelter.owner_id == Some(user.id))
-    };
     let shelter = find_shelter(pool.get_ref(), *id).await?;
     shelter
-        .filter(is_visible)
+        .filter(|shelter| is_visible(shelter.summary.status, shelter.owner_id, user.as_ref()))
         .map(web::Json)
         .ok_or_else(shelter_not_found)
 }

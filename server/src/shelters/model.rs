@@ -7,6 +7,7 @@ use utoipa::ToSchema;
 pub const MIN_NAME_LENGTH: usize = 3;
 pub const MAX_NAME_LENGTH: usize = 80;
 pub const MAX_DESCRIPTION_LENGTH: usize = 2000;
+pub const MAX_TAG_LENGTH: usize = 30;
 pub const MAX_TAG_COUNT: usize = 8;
 
 /// A kind of emergency.

@@ -68,7 +68,7 @@ impl ViewportQuery {
     }
 }
 
-/// The cells of a fixed world grid that cover a viewport. Clusters stay put while the map pans, and
+/// The cells of a fixed world grid that cover a viewport. Clusters keep their positions while the map pans, and
 /// similar viewports share one cache entry.
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Hash)]
 pub struct CellRange {

@@ -46,6 +46,7 @@ pub async fn save_correction(
     if !edited.has_same_location(current) {
         resolve_reports_with_reason(transaction, shelter.id, ReportReason::WrongLocation).await?;
     }
-    let entry = LogEntry::for_shelter(ModerationAction::Correct, shelter).by(moderator, reason);
+    let entry =
+        LogEntry::for_shelter(ModerationAction::Correct, shelter).with_moderator(moderator, reason);
     record_action(transaction, &entry).await
 }

@@ -9,9 +9,7 @@ use uuid::Uuid;
 use validator::{Validate, ValidationError};
 
 use crate::contributions::text::{deserialize_optional, deserialize_trimmed, validate_single_line};
-use crate::shelters::model::{Accommodation, Category, Hazard};
-
-const MAX_TAG_LENGTH: usize = 30;
+use crate::shelters::model::{Accommodation, Category, Hazard, MAX_TAG_LENGTH};
 
 #[derive(Debug, Deserialize, ToSchema, Validate)]
 #[serde(rename_all = "camelCase")]

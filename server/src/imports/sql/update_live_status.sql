@@ -13,14 +13,17 @@ WITH report AS (
         (stored.operating_status, stored.occupancy)
             IS DISTINCT FROM (report.operating_status, report.occupancy) AS differs,
         -- A person's status outranks an older report. Until it lapses, it also outranks a repeated
-        -- report, and a closure outranks every report of the activation that it ended.
+        -- report, and a closure outranks every report of the activation that it ended. An
+        -- activation is over after 7 days without an open report.
         coalesce(stored.operating_status_source IN ('owner', 'moderator') AND (
             stored.operating_status_confirmed_at > report.confirmed_at
-            OR stored.feed_status = report.operating_status AND get_effective_operating_status(
-                stored.operating_status, stored.operating_status_confirmed_at,
-                stored.occupancy, stored.capacity
-            ) <> 'unknown'
-            OR stored.operating_status = 'closed' AND stored.feed_open_at IS NOT NULL
+            OR coalesce(report.confirmed_at < stored.feed_open_at + interval '7 days', true) AND (
+                stored.feed_status = report.operating_status AND get_effective_operating_status(
+                    stored.operating_status, stored.operating_status_confirmed_at,
+                    stored.occupancy, stored.capacity
+                ) <> 'unknown'
+                OR stored.operating_status = 'closed' AND stored.feed_open_at IS NOT NULL
+            )
         ), false) AS is_outranked
     FROM report JOIN shelters AS stored USING (id)
     FOR NO KEY UPDATE OF stored

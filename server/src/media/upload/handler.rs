@@ -8,13 +8,13 @@ use validator::Validate;
 
 use super::UploadRequest;
 use crate::accounts::CurrentUser;
+use crate::contributions::ensure_shelter_visible;
 use crate::error::{ApiError, ApiResult};
 use crate::extract::ValidQuery;
 use crate::media::limits::{MAX_IMAGE_BYTES, MAX_VIDEO_BYTES};
 use crate::media::model::MediaItem;
 use crate::media::rejection::Rejection;
 use crate::media::{MediaService, errors, queries};
-use crate::shelters::errors::shelter_not_found;
 
 /// The largest video, its poster and the multipart framing.
 const MAX_BODY_BYTES: u64 = MAX_VIDEO_BYTES + MAX_IMAGE_BYTES + 64 * 1024;
@@ -74,9 +74,7 @@ pub async fn upload_media(
         idempotency_key: parse_idempotency_key(&request)?,
         upload_session_id: query.upload_session_id,
     };
-    if !queries::is_shelter_visible(&service.pool, query.shelter_id, Some(&user)).await? {
-        return Err(shelter_not_found());
-    }
+    ensure_shelter_visible(&service.pool, query.shelter_id, Some(&user)).await?;
     let id = service
         .uploader
         .process_upload(&upload_request, body)

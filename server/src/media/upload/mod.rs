@@ -122,7 +122,7 @@ impl Uploader {
         };
         let paths = [storage_path.clone(), thumbnail_path.clone()];
 
-        orphans::list_pending_files(&self.pool, &paths).await?;
+        orphans::insert_pending_files(&self.pool, &paths).await?;
         let put_thumbnail = async {
             match prepared.thumbnail {
                 Some(jpeg) => {
@@ -169,7 +169,7 @@ impl Uploader {
         if !queries::insert_media(&mut transaction, request, media).await? {
             return Err(shelter_not_found());
         }
-        orphans::unlist_files(&mut *transaction, paths).await?;
+        orphans::delete_orphan_records(&mut *transaction, paths).await?;
         transaction.commit().await?;
         Ok(media.id)
     }

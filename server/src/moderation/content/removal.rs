@@ -46,7 +46,7 @@ pub async fn remove_media(
     let entry = LogEntry::for_content(ModerationAction::RemoveMedia, &shelter, author_id);
     record_action(
         &mut transaction,
-        &entry.by(&moderator, input.reason.as_deref()),
+        &entry.with_moderator(&moderator, input.reason.as_deref()),
     )
     .await?;
     transaction.commit().await?;
@@ -80,7 +80,7 @@ pub async fn remove_comment(
     let entry = LogEntry::for_content(ModerationAction::RemoveComment, &shelter, author_id);
     record_action(
         &mut transaction,
-        &entry.by(&moderator, input.reason.as_deref()),
+        &entry.with_moderator(&moderator, input.reason.as_deref()),
     )
     .await?;
     transaction.commit().await?;

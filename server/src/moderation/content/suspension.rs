@@ -41,7 +41,7 @@ pub async fn suspend_user(
     let entry = LogEntry::for_account(ModerationAction::Suspend, *id);
     record_action(
         &mut transaction,
-        &entry.by(&moderator, input.reason.as_deref()),
+        &entry.with_moderator(&moderator, input.reason.as_deref()),
     )
     .await?;
     transaction.commit().await?;
@@ -75,7 +75,7 @@ pub async fn reinstate_user(
     let entry = LogEntry::for_account(ModerationAction::Reinstate, *id);
     record_action(
         &mut transaction,
-        &entry.by(&moderator, input.reason.as_deref()),
+        &entry.with_moderator(&moderator, input.reason.as_deref()),
     )
     .await?;
     transaction.commit().await?;

@@ -60,8 +60,8 @@ pub async fn apply_decision(
     if state.is_overruled_by(decision) {
         exclude_reporters(&mut transaction, shelter_id).await?;
     }
-    let entry =
-        LogEntry::for_shelter(decision.into(), &shelter).by(moderator, input.reason.as_deref());
+    let entry = LogEntry::for_shelter(decision.into(), &shelter)
+        .with_moderator(moderator, input.reason.as_deref());
     record_action(&mut transaction, &entry).await?;
     transaction.commit().await?;
     Ok(DecisionResult { status })

@@ -65,13 +65,13 @@ pub async fn merge_shelter(
     settle_reports(&mut transaction, duplicate.id, ReportState::Resolved).await?;
     resolve_reports_with_reason(&mut transaction, target.id, ReportReason::Duplicate).await?;
     queries::move_ratings(&mut transaction, duplicate.id, &target).await?;
-    queries::absorb_duplicate(&mut transaction, duplicate.id, target.id).await?;
+    queries::merge_and_delete_duplicate(&mut transaction, duplicate.id, target.id).await?;
     increment_review_version(&mut transaction, target.id).await?;
 
     let entry = LogEntry {
         shelter_id: Some(target.id),
         ..LogEntry::for_shelter(ModerationAction::Merge, &duplicate)
-            .by(&moderator, input.reason.as_deref())
+            .with_moderator(&moderator, input.reason.as_deref())
     };
     record_action(&mut transaction, &entry).await?;
     transaction.commit().await?;

@@ -61,15 +61,18 @@ pub async fn move_ratings(
     Ok(())
 }
 
-/// Moves media, settled reports and import identity to `target_id`, then deletes the duplicate.
-pub async fn absorb_duplicate(
+/// Moves media, settled reports, travellers' destinations and import identity to `target_id`.
+pub async fn merge_and_delete_duplicate(
     transaction: &mut PgConnection,
     duplicate_id: Uuid,
     target_id: Uuid,
 ) -> sqlx::Result<()> {
     sqlx::query!(
         "WITH moved_media AS (UPDATE media SET shelter_id = $2 WHERE shelter_id = $1),
-              moved_reports AS (UPDATE reports SET shelter_id = $2 WHERE shelter_id = $1)
+              moved_reports AS (UPDATE reports SET shelter_id = $2 WHERE shelter_id = $1),
+              moved_destinations AS (
+                  UPDATE push_registrations SET destination_shelter_id = $2 WHERE destination_shelter_id = $1
+              )
          SELECT FROM redirect_shelter_source($1, $2)",
         duplicate_id,
         target_id,

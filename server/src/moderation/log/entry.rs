@@ -77,7 +77,7 @@ impl<'a> LogEntry<'a> {
     }
 
     /// Attributes the action to a moderator. Without this, it is automatic.
-    pub fn by(self, moderator: &CurrentUser, reason: Option<&'a str>) -> Self {
+    pub fn with_moderator(self, moderator: &CurrentUser, reason: Option<&'a str>) -> Self {
         Self {
             moderator_id: Some(moderator.id),
             reason,

@@ -129,3 +129,86 @@ async fn a_new_activation_replaces_a_moderators_status() {
         json!([["open"]])
     );
 }
+
+#[tokio::test]
+async fn a_closure_does_not_outlast_its_activation() {
+    let importer = import_open_shelter().await;
+    importer.execute_sql(CLOSE_AS_MODERATOR).await;
+    importer
+        .execute_sql("UPDATE shelters SET feed_open_at = now() - interval '8 days'")
+        .await;
+
+    importer.import(OPEN_LIST).await;
+
+    assert_eq!(
+        importer.select_columns("operating_status").await,
+        json!([["open"]])
+    );
+}
+
+#[tokio::test]
+async fn an_open_report_turns_a_shelter_hidden_by_reports_into_a_disputed_one() {
+    let importer = import_open_shelter().await;
+    importer.execute_sql("UPDATE shelters SET status = 'hidden', restored_status = 'verified', flagged_at = now()").await;
+
+    importer.import(OPEN_LIST).await;
+
+    assert_eq!(
+        importer.select_columns("status, disputed").await,
+        json!([["verified", true]])
+    );
+}
+
+#[tokio::test]
+async fn an_open_report_leaves_a_shelter_hidden_by_a_moderator() {
+    let importer = import_open_shelter().await;
+    importer
+        .execute_sql("UPDATE shelters SET status = 'hidden'")
+        .await;
+
+    importer.import(OPEN_LIST).await;
+
+    assert_eq!(importer.select_columns("status").await, json!([["hidden"]]));
+}
+
+#[tokio::test]
+async fn hiding_a_disputed_shelter_queues_mail_to_moderators() {
+    let importer = import_open_shelter().await;
+    importer
+        .execute_sql(
+            "UPDATE shelters SET disputed = true, flagged_at = now();
+             INSERT INTO users (display_name, role, email) VALUES ('Test moderator', 'moderator', 'moderator@example.org')",
+        )
+        .await;
+
+    importer.import("id,status\n1,closed").await;
+
+    let mail: String = sqlx::query_scalar("SELECT convert_from(job, 'UTF8') FROM apalis.jobs")
+        .fetch_one(&importer.pool)
+        .await
+        .unwrap();
+    assert_contains(&mail, "hidden from the map");
+}
+
+#[tokio::test]
+async fn a_merged_record_returns_when_the_surviving_shelter_is_deleted() {
+    let importer = import_open_shelter().await;
+    importer
+        .execute_sql(
+            "INSERT INTO shelters (name, lat, lon) VALUES ('Community listing', 19.7, -155.1);
+             SELECT redirect_shelter_source(imported.id, survivor.id)
+             FROM shelters imported, shelters survivor WHERE imported.source_id = '1' AND survivor.source IS NULL;
+             DELETE FROM shelters WHERE source_id = '1';
+             DELETE FROM shelters",
+        )
+        .await;
+
+    importer
+        .import_with(REGISTRY, &["--source=Bay County"])
+        .await;
+
+    assert_eq!(
+        importer.select_columns("name").await,
+        json!([["Heron Hall"]])
+    );
+}
