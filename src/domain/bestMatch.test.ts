@@ -79,7 +79,7 @@ test.each([
   });
 });
 
-test('an advisory does not lead', () => {
+test('an advisory is not the primary alert', () => {
   expect(findMatch([], { alerts: [createFrostAdvisory()] }).alert).toBeNull();
 });
 

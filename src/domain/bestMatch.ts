@@ -4,7 +4,7 @@ import { getDistanceMeters, type Coordinates } from './coordinates';
 import { ACCOMMODATION_NEEDS, type AccommodationNeed, type Need } from './needs';
 import { getOperatingStatus } from './operatingStatus';
 import { isSiteUnsafe } from './shelterSuitability';
-import { findLeadAlert, getTravelAdvice, isWarning, type TravelAdvice } from './travelAdvice';
+import { findPrimaryAlert, getTravelAdvice, isWarning, type TravelAdvice } from './travelAdvice';
 
 /** The extra driving distance that is worth avoiding each drawback. */
 const DETOUR_METERS = {
@@ -55,14 +55,17 @@ interface Candidate {
 }
 
 interface Criteria {
-  lead: Alert | null;
+  primaryAlert: Alert | null;
   /** The alerts whose hazards make some sites unsafe. */
   threats: Alert[];
   needs: AccommodationNeed[];
   now: number;
 }
 
-function isEligible(shelter: ShelterSummary, { lead, threats, needs, now }: Criteria): boolean {
+function isEligible(
+  shelter: ShelterSummary,
+  { primaryAlert, threats, needs, now }: Criteria,
+): boolean {
   const status = getOperatingStatus(shelter, now);
   const { hazards } = shelter;
   return (
@@ -70,7 +73,7 @@ function isEligible(shelter: ShelterSummary, { lead, threats, needs, now }: Crit
     status !== 'full' &&
     shelter.status !== 'hidden' &&
     !shelter.disputed &&
-    (!lead?.hazard || hazards.length === 0 || hazards.includes(lead.hazard)) &&
+    (!primaryAlert?.hazard || hazards.length === 0 || hazards.includes(primaryAlert.hazard)) &&
     needs.every(need => shelter.accommodation[need] !== false) &&
     threats.every(threat => !isSiteUnsafe(shelter, threat))
   );
@@ -79,13 +82,13 @@ function isEligible(shelter: ShelterSummary, { lead, threats, needs, now }: Crit
 function describeMatch(
   shelter: ShelterSummary,
   distanceMeters: number,
-  { lead, needs, now }: Criteria,
+  { primaryAlert, needs, now }: Criteria,
 ): ShelterMatch {
   return {
     shelter,
     distanceMeters,
     isConfirmedOpen: getOperatingStatus(shelter, now) === 'open',
-    isHazardStated: !!lead?.hazard && shelter.hazards.includes(lead.hazard),
+    isHazardStated: !!primaryAlert?.hazard && shelter.hazards.includes(primaryAlert.hazard),
     isInsideWarningArea: null,
     confirmedNeeds: needs.filter(need => shelter.accommodation[need] === true),
     unknownNeeds: needs.filter(need => shelter.accommodation[need] === null),
@@ -162,15 +165,15 @@ function pickBestTwo(
 
 /** Returns the protective action's alert and, where travel is right, a shelter and a backup. */
 export function findBestMatch({ origin, alerts, needs, shelters, now }: BestMatchInput): BestMatch {
-  const lead = findLeadAlert(alerts);
+  const primaryAlert = findPrimaryAlert(alerts);
   const travel = getTravelAdvice(alerts, needs);
   if (travel === null) {
-    return { alert: lead, travel, primary: null, backup: null };
+    return { alert: primaryAlert, travel, primary: null, backup: null };
   }
 
   const warnings = alerts.filter(isWarning);
   const criteria: Criteria = {
-    lead,
+    primaryAlert,
     // Under a tornado warning, a flood watch must not rule out basements.
     threats: warnings.length > 0 ? warnings : alerts.filter(alert => alert.urgency !== 'low'),
     needs: ACCOMMODATION_NEEDS.filter(need => needs.includes(need)),
@@ -178,5 +181,5 @@ export function findBestMatch({ origin, alerts, needs, shelters, now }: BestMatc
   };
   const candidates = listCandidates(shelters, origin, criteria, travel);
   const [primary = null, backup = null] = pickBestTwo(candidates, warnings, travel);
-  return { alert: lead, travel, primary, backup };
+  return { alert: primaryAlert, travel, primary, backup };
 }

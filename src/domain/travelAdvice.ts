@@ -18,21 +18,22 @@ export function isWarning(alert: Pick<Alert, 'urgency'>): boolean {
 }
 
 /** Returns the most urgent warning or watch. An advisory is no reason to seek shelter. */
-export function findLeadAlert(alerts: Alert[]): Alert | null {
+export function findPrimaryAlert(alerts: Alert[]): Alert | null {
   return alerts.filter(alert => alert.urgency !== 'low').sort((a, b) => b.rank - a.rank)[0] ?? null;
 }
 
 /** Returns how and how far to travel, or null if official advice is not to travel. */
 export function getTravelAdvice(alerts: Alert[], needs: readonly Need[]): TravelAdvice | null {
-  const lead = findLeadAlert(alerts);
-  if (lead?.protectiveAction === 'take_cover') {
-    return lead.hazard === 'earthquake'
+  const primaryAlert = findPrimaryAlert(alerts);
+  if (primaryAlert?.protectiveAction === 'take_cover') {
+    return primaryAlert.hazard === 'earthquake'
       ? null
       : { mode: 'walk', maxDistanceMeters: MAX_COVER_DISTANCE_METERS };
   }
   // Only the text of a civil emergency says whether to leave, so the app does not guess.
-  const isUnspecifiedWarning = lead?.protectiveAction === 'follow_instructions' && isWarning(lead);
-  if (lead?.protectiveAction === 'stay_inside' || isUnspecifiedWarning) {
+  const isUnspecifiedWarning =
+    primaryAlert?.protectiveAction === 'follow_instructions' && isWarning(primaryAlert);
+  if (primaryAlert?.protectiveAction === 'stay_inside' || isUnspecifiedWarning) {
     return null;
   }
   const isDrivingUnsafe = alerts.some(alert => alert.protectiveAction === 'take_cover');

@@ -38,10 +38,7 @@ export function TabBarItem({ name, isSelected, badgeCount, onPress }: TabBarItem
       style={styles.item}
     >
       {isSelected && <View style={styles.indicator} />}
-      <View>
-        <Icon name={TAB_ICONS[name][isSelected ? 'selected' : 'unselected']} color={color} />
-        <CountBadge count={badgeCount} tone="danger" style={styles.badge} />
-      </View>
+      <Icon name={TAB_ICONS[name][isSelected ? 'selected' : 'unselected']} color={color} />
       <Text
         variant={isSelected ? 'captionStrong' : 'caption'}
         color={color}
@@ -51,6 +48,7 @@ export function TabBarItem({ name, isSelected, badgeCount, onPress }: TabBarItem
       >
         {label}
       </Text>
+      <CountBadge count={badgeCount} tone="danger" style={styles.badge} />
     </Touchable>
   );
 }
@@ -73,5 +71,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radius.pill,
     backgroundColor: colors.primary,
   },
-  badge: { position: 'absolute', top: -6, left: 14 },
+  badge: { position: 'absolute', top: 4, left: '50%', marginLeft: 2 },
 }));

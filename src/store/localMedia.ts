@@ -91,7 +91,7 @@ export function discardDraft(): AppThunk {
   };
 }
 
-/** Compression can outlast the draft, in which case the files are deleted. */
+/** Compression can finish after the draft is discarded, in which case the files are deleted. */
 export function addDraftMedia(draftId: string | undefined, media: LocalMedia): AppThunk {
   return (dispatch, getState) => {
     if (selectDraft(getState())?.id === draftId) {

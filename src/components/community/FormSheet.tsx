@@ -30,7 +30,7 @@ export function FormSheet({
 }: FormSheetProps): ReactNode {
   const { t } = useTranslation('community');
   const isOnline = useIsOnline();
-  // A modal would cover Sign In, so the sheet hides while another screen is in front.
+  // A modal would cover Sign In, so the sheet hides while another screen is focused.
   const isFocused = useIsFocused();
   const [isConfirmingClose, setIsConfirmingClose] = useState(false);
 

@@ -7,7 +7,7 @@ import { isTravelDiscouraged } from '../../domain/alertAdvice';
 import type { Coordinates } from '../../domain/coordinates';
 import type { Destination } from '../../domain/destination';
 import { countActiveFilters } from '../../domain/shelterFilter';
-import { findLeadAlert } from '../../domain/travelAdvice';
+import { findPrimaryAlert } from '../../domain/travelAdvice';
 import { usePrimaryAlertCheck } from '../../hooks/useAlertChecks';
 import { useAlertText } from '../../hooks/useAlertText';
 import { useBestMatch } from '../../hooks/useBestMatch';
@@ -50,7 +50,7 @@ function Trip({
   const dispatch = useAppDispatch();
   const text = useAlertText();
   const { shelter, problem } = useDestinationStatus(destination);
-  const lead = findLeadAlert(situation.alerts);
+  const primaryAlert = findPrimaryAlert(situation.alerts);
 
   if (problem) {
     return (
@@ -68,8 +68,8 @@ function Trip({
   }
   return (
     <Frame>
-      {lead && isTravelDiscouraged(lead.protectiveAction) && (
-        <Notice tone="warning" icon="car-off" message={text.getAdvice(lead).summary} />
+      {primaryAlert && isTravelDiscouraged(primaryAlert.protectiveAction) && (
+        <Notice tone="warning" icon="car-off" message={text.getAdvice(primaryAlert).summary} />
       )}
       <TripSummary destination={destination} shelter={shelter} />
     </Frame>

@@ -23,7 +23,7 @@ interface MediaGesturesProps {
   children: ReactNode;
 }
 
-/** Pinch zooms. A drag moves a zoomed photo, and otherwise swipes to its neighbour. */
+/** Pinch zooms. A drag moves a zoomed photo, and otherwise swipes to the adjacent item. */
 export function MediaGestures({
   onSwipeLeft,
   onSwipeRight,
@@ -45,7 +45,7 @@ export function MediaGestures({
       offsetY.set(scale.get() > 1 ? offsetY.get() + event.changeY : 0);
     },
     onDeactivate: event => {
-      // Zoomed, the photo may rest off-centre by as much as it overflows the window.
+      // The offset is clamped to the amount by which the zoomed photo overflows the window.
       const overflowRatio = (scale.get() - 1) / 2;
       offsetX.set(withTiming(clamp(offsetX.get(), -width * overflowRatio, width * overflowRatio)));
       offsetY.set(

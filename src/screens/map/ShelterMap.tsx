@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
@@ -36,6 +37,8 @@ export function ShelterMap({
   const mapStyle = useMapStyle();
   const alertAreas = useAlertAreas();
   const isOnline = useIsOnline();
+  // A map that another screen covers loads no tiles, which is not a failure.
+  const isFocused = useIsFocused();
   const [loadAttempt, setLoadAttempt] = useState(0);
   const { mapRef, region, zoomTo, handleReady, handleRegionChange } = camera;
 
@@ -71,7 +74,7 @@ export function ShelterMap({
       onReady={handleReady}
       onRegionChange={handleRegionChange}
       onPress={() => Keyboard.dismiss()}
-      onLoadError={reportLoadError}
+      onLoadError={isFocused ? reportLoadError : undefined}
     />
   );
 }

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** While `isEnabled` and the screen is in front, Android's back action calls `onBack` instead of leaving. */
+/** While `isEnabled` and the screen is focused, Android's back action calls `onBack` instead of leaving. */
 export function useAndroidBack(isEnabled: boolean, onBack: () => void): void {
   const isActive = useIsFocused() && isEnabled && Platform.OS === 'android';
   const handleBack = useEffectEvent(onBack);

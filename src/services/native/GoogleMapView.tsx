@@ -6,7 +6,7 @@ import {
   useState,
   type ReactNode,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import NativeMapView, {
   Polygon,
   Polyline,
@@ -15,16 +15,26 @@ import NativeMapView, {
   type Region,
 } from 'react-native-maps';
 
-import type { Coordinates, MapRegion } from '../../domain/coordinates';
+import { getDistanceMeters, type Coordinates, type MapRegion } from '../../domain/coordinates';
 import type { MapViewProps } from '../mapView';
 import { GoogleMapMarker } from './GoogleMapMarker';
 import { GOOGLE_MAP_STYLES } from './googleMapStyles';
 
 const CAMERA_ANIMATION_MS = 400;
-const DASH_PATTERN = [8, 8];
+const ANDROID_DASH_PIXELS = 8;
+const IOS_DASH_AND_GAP_COUNT = 41;
 
 /** The Google Maps SDK has no error event, so tiles that take longer count as a failure. */
 const TILE_LOAD_TIMEOUT_MS = 20_000;
+
+/** Google Maps measures a dash in meters on iOS and in pixels on Android. */
+function getDashPattern([start, end]: Coordinates[]): number[] {
+  const length =
+    Platform.OS === 'ios' && start && end
+      ? Math.max(1, getDistanceMeters(start, end) / IOS_DASH_AND_GAP_COUNT)
+      : ANDROID_DASH_PIXELS;
+  return [length, length];
+}
 
 function toLatLng({ lat, lon }: Coordinates): LatLng {
   return { latitude: lat, longitude: lon };
@@ -82,12 +92,13 @@ export function GoogleMapView({
   );
 
   const reportLoadError = useEffectEvent(() => onLoadError?.());
+  const isAwaitingTiles = !hasLoadedTiles && onLoadError !== undefined;
   useEffect(() => {
-    if (!hasLoadedTiles) {
+    if (isAwaitingTiles) {
       const timer = setTimeout(() => reportLoadError(), TILE_LOAD_TIMEOUT_MS);
       return () => clearTimeout(timer);
     }
-  }, [hasLoadedTiles]);
+  }, [isAwaitingTiles]);
 
   const reportReady = useEffectEvent(() => onReady?.());
   useEffect(() => {
@@ -140,7 +151,7 @@ export function GoogleMapView({
             coordinates={polyline.points.map(toLatLng)}
             strokeColor={polyline.color}
             strokeWidth={polyline.width}
-            lineDashPattern={polyline.isDashed ? DASH_PATTERN : undefined}
+            lineDashPattern={polyline.isDashed ? getDashPattern(polyline.points) : undefined}
             zIndex={index + 1}
           />
         ))}

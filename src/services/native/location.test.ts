@@ -1,4 +1,5 @@
 import Geolocation from '@react-native-community/geolocation';
+import { Platform } from 'react-native';
 import { requestMultiple } from 'react-native-permissions';
 
 import { createNativeLocation } from './location';
@@ -6,6 +7,8 @@ import { createNativeLocation } from './location';
 jest.mock('@react-native-community/geolocation', () => ({
   setRNConfiguration: jest.fn(),
   getCurrentPosition: jest.fn(),
+  watchPosition: jest.fn(),
+  clearWatch: jest.fn(),
 }));
 jest.mock('react-native-permissions', () => ({
   ...require('react-native-permissions/mock'),
@@ -39,4 +42,14 @@ test('rejects when no provider has a fix', async () => {
   );
 
   await expect(createNativeLocation().getCurrentPosition()).rejects.toThrow('code 3: timed out');
+});
+
+test('on Android, a refused GPS watch continues with the approximate position', () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  createNativeLocation().watchPosition(jest.fn());
+  const [, reportError] = Geolocation.watchPosition.mock.lastCall;
+
+  reportError({ code: 2, POSITION_UNAVAILABLE: 2 });
+
+  expect(Geolocation.watchPosition.mock.lastCall[2].enableHighAccuracy).toBe(false);
 });

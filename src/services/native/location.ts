@@ -1,4 +1,7 @@
-import Geolocation, { type GeolocationResponse } from '@react-native-community/geolocation';
+import Geolocation, {
+  type GeolocationError,
+  type GeolocationResponse,
+} from '@react-native-community/geolocation';
 import { Platform } from 'react-native';
 import {
   checkMultiple,
@@ -59,14 +62,21 @@ export function createNativeLocation(): LocationService {
     // A network fix is fast and works indoors; GPS still works when the network is down.
     getCurrentPosition: () => requestFix(false).catch(() => requestFix(true)),
     watchPosition(listener) {
-      const watchId = Geolocation.watchPosition(
-        response => listener(toCoordinates(response)),
-        undefined,
-        {
-          enableHighAccuracy: true,
+      const startWatch = (
+        enableHighAccuracy: boolean,
+        onError?: (error: GeolocationError) => void,
+      ): number =>
+        Geolocation.watchPosition(response => listener(toCoordinates(response)), onError, {
+          enableHighAccuracy,
           distanceFilter: WATCH_DISTANCE_METERS,
-        },
-      );
+        });
+      // Android refuses the GPS provider when only the approximate location is granted.
+      let watchId = startWatch(true, error => {
+        if (Platform.OS === 'android' && error.code === error.POSITION_UNAVAILABLE) {
+          Geolocation.clearWatch(watchId);
+          watchId = startWatch(false);
+        }
+      });
       return () => Geolocation.clearWatch(watchId);
     },
   };

@@ -4,7 +4,7 @@ import type { KeyValueStorage } from '../keyValueStorage';
 const RECORD_KEY = 'push/registration';
 const HISTORY_KEY = 'push/displayedDeliveries';
 
-/** What a headless task needs to receive and word a delivery without the Redux store. */
+/** What a headless task needs to receive and format a delivery without the Redux store. */
 export interface PushRecord {
   token: string;
   registration: PushRegistration;

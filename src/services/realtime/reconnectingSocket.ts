@@ -64,7 +64,7 @@ export function createReconnectingSocket(
       handlers.onOpen(attemptCount > 1);
     };
     socket.onmessage = event => {
-      // Reset here and not in onopen: a server that accepts and then closes must not defeat the backoff.
+      // Reset here and not in onopen: a server that accepts and then closes must not reset the backoff.
       failureCount = 0;
       setTimer(scheduleReconnect, IDLE_TIMEOUT_MS);
       handlers.onMessage(String(event.data));
