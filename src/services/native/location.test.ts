@@ -11,7 +11,7 @@ jest.mock('@react-native-community/geolocation', () => ({
   clearWatch: jest.fn(),
 }));
 jest.mock('react-native-permissions', () => ({
-  ...require('react-native-permissions/mock'),
+  ...jest.requireActual('react-native-permissions/mock'),
   requestMultiple: jest.fn(),
 }));
 

@@ -14,7 +14,7 @@ use crate::extract::ValidQuery;
 use crate::media::limits::{MAX_IMAGE_BYTES, MAX_VIDEO_BYTES};
 use crate::media::model::MediaItem;
 use crate::media::rejection::Rejection;
-use crate::media::{MediaService, errors, queries};
+use crate::media::{MediaService, errors};
 
 /// The largest video, its poster and the multipart framing.
 const MAX_BODY_BYTES: u64 = MAX_VIDEO_BYTES + MAX_IMAGE_BYTES + 64 * 1024;
