@@ -25,6 +25,8 @@ use crate::{
 
 /// Time that requests, and then jobs, get to finish at shutdown.
 const DRAIN_TIMEOUT: Duration = Duration::from_secs(20);
+/// Time after that for responses that are still being sent.
+const RESPONSE_FLUSH_SECONDS: u64 = 5;
 /// Longer than the idle timeout of common reverse proxies, so that the proxy closes first.
 const KEEP_ALIVE_TIMEOUT: Duration = Duration::from_secs(75);
 
@@ -151,6 +153,7 @@ fn create_server(
     state: State,
     listener: TcpListener,
 ) -> std::io::Result<Server> {
+    let drained = drain_at_shutdown(context.shutdown.clone(), state.admission.clone());
     let server = HttpServer::new(move || {
         let allowed_origins = &state.context.config.http.cors_allowed_origins;
         App::new()
@@ -172,10 +175,22 @@ fn create_server(
     })
     .keep_alive(KEEP_ALIVE_TIMEOUT)
     .tcp_nodelay(true)
-    .shutdown_signal(context.shutdown.clone().cancelled_owned())
-    .shutdown_timeout(DRAIN_TIMEOUT.as_secs())
+    .shutdown_signal(drained)
+    .shutdown_timeout(RESPONSE_FLUSH_SECONDS)
     .listen(listener)?;
     Ok(server.run())
+}
+
+/// Requests finish before any Actix worker stops. A pooled connection dies with the worker that
+/// opened it, which would fail a request that another worker is still handling.
+async fn drain_at_shutdown(shutdown: CancellationToken, admission: web::Data<http::Admission>) {
+    shutdown.cancelled().await;
+    if tokio::time::timeout(DRAIN_TIMEOUT, admission.drain_requests())
+        .await
+        .is_err()
+    {
+        tracing::warn!("requests did not finish within {DRAIN_TIMEOUT:?}");
+    }
 }
 
 fn create_cors(allowed_origins: &[String]) -> Cors {

@@ -26,6 +26,7 @@ pub struct Admission {
     write_limiter: DefaultKeyedRateLimiter<ClientAddress>,
     priority_permits: Semaphore,
     ordinary_permits: Semaphore,
+    permit_count: u32,
 }
 
 impl Admission {
@@ -37,11 +38,23 @@ impl Admission {
             write_limiter: RateLimiter::keyed(Quota::per_minute(
                 config.write_rate_limit_per_minute,
             )),
-            priority_permits: Semaphore::new(config.max_concurrent_requests),
-            ordinary_permits: Semaphore::new(config.max_concurrent_requests),
+            priority_permits: Semaphore::new(config.max_concurrent_requests as usize),
+            ordinary_permits: Semaphore::new(config.max_concurrent_requests as usize),
+            permit_count: config.max_concurrent_requests,
         });
         context.spawn_until_shutdown(prune_limiters(admission.clone()));
         admission
+    }
+
+    /// Refuses all further requests with 503 and returns when those in progress have finished.
+    pub async fn drain_requests(&self) {
+        // A waiting acquisition takes every permit that is or becomes free.
+        let _permits = tokio::join!(
+            self.priority_permits.acquire_many(self.permit_count),
+            self.ordinary_permits.acquire_many(self.permit_count),
+        );
+        self.priority_permits.close();
+        self.ordinary_permits.close();
     }
 
     fn acquire_permit(&self, request: &ServiceRequest) -> ApiResult<SemaphorePermit<'_>> {
@@ -67,7 +80,7 @@ impl Admission {
         };
         permits
             .try_acquire()
-            .map_err(|_| ApiError::unavailable("too many requests are in progress"))
+            .map_err(|_| ApiError::unavailable("the server is overloaded or shutting down"))
     }
 }
 

@@ -23,5 +23,5 @@ pub struct HttpConfig {
 
     /// Requests in progress per replica, counted separately for priority reads and for the rest.
     #[arg(long, env, default_value_t = 512)]
-    pub max_concurrent_requests: usize,
+    pub max_concurrent_requests: u32,
 }
