@@ -35,7 +35,7 @@ pub fn read_gazetteer() -> impl Iterator<Item = GazetteerRow> {
         .map(|row| row.expect("the bundled gazetteer is valid"))
 }
 
-/// Built on first use, so that starting the server does not wait for it.
+/// Built once per process. A caller waits while the build is in progress.
 pub async fn get_gazetteer_index() -> anyhow::Result<&'static PlaceIndex> {
     static INDEX: OnceCell<PlaceIndex> = OnceCell::const_new();
     Ok(INDEX

@@ -42,6 +42,12 @@ impl Geocoder {
         context.spawn_until_shutdown(async move {
             subscriber.indexes.process_events(subscription).await
         });
+        // In the background, so that neither startup nor the first search pays for the build.
+        context.spawn_until_shutdown(async {
+            if let Err(error) = get_gazetteer_index().await {
+                tracing::error!("cannot index the gazetteer: {error:#}");
+            }
+        });
         Ok(geocoder)
     }
 
