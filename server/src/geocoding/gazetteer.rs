@@ -1,9 +1,10 @@
 //! The bundled cities and ZIP codes. `server/data/README.md` describes the file.
 
+use std::sync::OnceLock;
+
 use flate2::read::GzDecoder;
 use geo::Point;
 use serde::Deserialize;
-use tokio::sync::OnceCell;
 
 use super::index::{IndexLimits, PlaceIndex};
 use super::model::{Place, PlaceKind};
@@ -37,10 +38,11 @@ pub fn read_gazetteer() -> impl Iterator<Item = GazetteerRow> {
 
 /// Built once per process. A caller waits while the build is in progress.
 pub async fn get_gazetteer_index() -> anyhow::Result<&'static PlaceIndex> {
-    static INDEX: OnceCell<PlaceIndex> = OnceCell::const_new();
-    Ok(INDEX
-        .get_or_try_init(|| tokio::task::spawn_blocking(build_index))
-        .await?)
+    static INDEX: OnceLock<PlaceIndex> = OnceLock::new();
+    match INDEX.get() {
+        Some(index) => Ok(index),
+        None => Ok(tokio::task::spawn_blocking(|| INDEX.get_or_init(build_index)).await?),
+    }
 }
 
 fn build_index() -> PlaceIndex {
