@@ -36,7 +36,8 @@ async function checkBundle(platform: string): Promise<void> {
   const developmentSources = sources.filter(source => DEVELOPMENT_SOURCE.test(source));
   assert.deepEqual(developmentSources, [], `the ${platform} bundle contains development code`);
 
-  await $`${HERMESC_PATH} -O -w -emit-binary -out ${bundlePath}.hbc ${bundlePath}`;
+  // The flags of both release builds: Gradle's default, and Xcode's with SOURCEMAP_FILE set.
+  await $`${HERMESC_PATH} -O -output-source-map -w -emit-binary -out ${bundlePath}.hbc ${bundlePath}`;
   const { size } = await stat(`${bundlePath}.hbc`);
   assert(
     size <= MAX_BYTECODE_BYTES,
