@@ -13,6 +13,8 @@ use crate::support::wait_until;
 
 pub const ACCESS_KEY_ID: &str = "test-access-key";
 pub const SECRET_ACCESS_KEY: &str = "test-secret-key";
+const PROBE_KEY: &str = "probe";
+const PROBE_BYTE_COUNT: usize = 64 * 1024;
 
 /// Tests that overlap share one process, which stops when the last of them ends.
 static SHARED_SERVER: parking_lot::Mutex<Weak<SeaweedFs>> = parking_lot::Mutex::new(Weak::new());
@@ -119,6 +121,23 @@ impl Bucket {
             client.create_bucket().bucket(&name).send().await.is_ok()
         })
         .await;
+        // SeaweedFS creates buckets before its volume server has registered and can store objects.
+        wait_until("SeaweedFS to accept objects", async || {
+            let request = client.put_object().bucket(&name).key(PROBE_KEY);
+            request
+                .body(vec![0; PROBE_BYTE_COUNT].into())
+                .send()
+                .await
+                .is_ok()
+        })
+        .await;
+        client
+            .delete_object()
+            .bucket(&name)
+            .key(PROBE_KEY)
+            .send()
+            .await
+            .unwrap();
         Self {
             name,
             client,
