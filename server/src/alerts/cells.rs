@@ -3,7 +3,7 @@
 use std::sync::Arc;
 use std::time::Duration;
 
-use chrono::Utc;
+use chrono::{DateTime, Utc};
 use geo::{BoundingRect, CoordsIter, Intersects, MultiPolygon, Point, Rect};
 use itertools::Itertools;
 use moka::future::Cache;
@@ -22,6 +22,7 @@ const CACHE_DURATION: Duration = Duration::from_secs(60);
 #[derive(PartialEq, Eq, Hash)]
 struct CellKey {
     revision: u64,
+    checked_at: Option<DateTime<Utc>>,
     column: i32,
     row: i32,
 }
@@ -64,15 +65,18 @@ impl CellCache {
     }
 
     /// Returns the active alerts at `point`, most urgent first. The caller raises `revision`
-    /// whenever alerts change.
+    /// whenever alerts change. The result is at least as recent as `checked_at`, even if the event
+    /// of that poll has not raised `revision` yet.
     pub async fn list_alerts(
         &self,
         revision: u64,
+        checked_at: Option<DateTime<Utc>>,
         point: Point,
     ) -> Result<Vec<Arc<Alert>>, Arc<sqlx::Error>> {
         let [column, row] = [point.x(), point.y()].map(|degrees| (degrees / CELL_DEGREES).floor());
         let key = CellKey {
             revision,
+            checked_at,
             column: column as i32,
             row: row as i32,
         };

@@ -62,7 +62,7 @@ impl AlertService {
             .map_err(report_unavailable)?;
         let items = self
             .cells
-            .list_alerts(revision, point)
+            .list_alerts(revision, status.checked_at, point)
             .await
             .map_err(report_unavailable)?;
 
