@@ -1,5 +1,6 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { AppEffects } from '../effects/AppEffects';
 import { useTheme } from '../theme';
@@ -14,10 +15,12 @@ import { routeScreens } from './routes/route';
 import { settingsScreens } from './routes/settings';
 import { sheltersScreens } from './routes/shelters';
 import { tipsScreens } from './routes/tips';
+import { getScreenOptions } from './screenOptions';
 import { TabNavigator } from './TabNavigator';
 
 export function RootNavigator(): ReactNode {
   const { isDark, colors } = useTheme();
+  const isMotionReduced = useReducedMotion();
   const navigationTheme = useMemo(() => {
     const baseTheme = isDark ? DarkTheme : DefaultTheme;
     return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
@@ -25,7 +28,7 @@ export function RootNavigator(): ReactNode {
 
   return (
     <NavigationContainer linking={linking} theme={navigationTheme}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={({ route }) => getScreenOptions(route.name, isMotionReduced)}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         {sheltersScreens}
         {routeScreens}

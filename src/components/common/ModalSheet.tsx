@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles, radius, spacing } from '../../theme';
@@ -8,6 +9,7 @@ import { BottomActionBar } from './BottomActionBar';
 import { IconButton } from './IconButton';
 import { ModalOverlay } from './ModalOverlay';
 import { Text } from './Text';
+import { useMotionStyle } from './useMotionStyle';
 
 interface ModalSheetProps {
   isVisible: boolean;
@@ -29,6 +31,7 @@ export function ModalSheet({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const slideIn = useMotionStyle('slideIn');
   if (!isVisible) {
     return null;
   }
@@ -36,7 +39,7 @@ export function ModalSheet({
   const paddingBottom = spacing.lg + (footer ? 0 : insets.bottom);
   return (
     <ModalOverlay label={title} position="flex-end" onDismiss={onClose}>
-      <View style={styles.sheet} onAccessibilityEscape={onClose}>
+      <Animated.View style={[styles.sheet, slideIn]} onAccessibilityEscape={onClose}>
         <View style={styles.header}>
           <Text role="heading" variant="heading" style={styles.title}>
             {title}
@@ -56,7 +59,7 @@ export function ModalSheet({
           {children}
         </ScrollView>
         {footer ? <BottomActionBar>{footer}</BottomActionBar> : null}
-      </View>
+      </Animated.View>
     </ModalOverlay>
   );
 }

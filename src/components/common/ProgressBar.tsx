@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import Animated from 'react-native-reanimated';
 
 import { createThemedStyles, radius, useTheme, type ColorName } from '../../theme';
+import { useMotionStyle } from './useMotionStyle';
 
 interface ProgressBarProps {
   /** From 0 to 1; other values are clamped. */
@@ -14,6 +16,7 @@ interface ProgressBarProps {
 export function ProgressBar({ progress, label, color = 'primary' }: ProgressBarProps): ReactNode {
   const { colors } = useTheme();
   const styles = useStyles();
+  const resize = useMotionStyle('resize');
   const percent = Math.round(Math.min(1, Math.max(0, progress)) * 100);
 
   return (
@@ -26,7 +29,9 @@ export function ProgressBar({ progress, label, color = 'primary' }: ProgressBarP
       aria-valuenow={percent}
       style={styles.track}
     >
-      <View style={[styles.fill, { width: `${percent}%`, backgroundColor: colors[color] }]} />
+      <Animated.View
+        style={[styles.fill, { width: `${percent}%`, backgroundColor: colors[color] }, resize]}
+      />
     </View>
   );
 }

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type DimensionValue } from 'react-native';
+import Animated from 'react-native-reanimated';
 
 import { createThemedStyles, radius, spacing } from '../../theme';
+import { useMotionStyle } from './useMotionStyle';
 
 interface SkeletonProps {
   width?: DimensionValue;
@@ -16,7 +18,9 @@ export function Skeleton({
   height = 14,
   borderRadius = 7,
 }: SkeletonProps): ReactNode {
-  return <View style={[useStyles().block, { width, height, borderRadius }]} />;
+  const styles = useStyles();
+  const pulse = useMotionStyle('pulse');
+  return <Animated.View style={[styles.block, { width, height, borderRadius }, pulse]} />;
 }
 
 /** The first-load state of a list, announced as a busy indicator. */

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
@@ -8,6 +9,7 @@ import { createThemedStyles, radius, shadows, sizes, spacing } from '../../theme
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { TRANSITION_DURATION_MS } from './useMotionStyle';
 
 /** Clears the tab bar and the bottom action bar. */
 const BOTTOM_BAR_CLEARANCE = 84;
@@ -21,7 +23,7 @@ function ToastContent({ type, text1, props, isVisible, hide }: ToastContentProps
     return null;
   }
 
-  const retry = (): void => {
+  const retryRequest = (): void => {
     hide();
     props.onRetry?.();
   };
@@ -36,7 +38,7 @@ function ToastContent({ type, text1, props, isVisible, hide }: ToastContentProps
         {text1}
       </Text>
       {props.onRetry && (
-        <Touchable onPress={retry} style={styles.action}>
+        <Touchable onPress={retryRequest} style={styles.action}>
           <Text variant="label" color="inverseAccent">
             {t('actions.retry')}
           </Text>
@@ -53,9 +55,11 @@ const TOAST_CONFIG: ToastConfig = {
 
 export function ToastHost({ position = 'bottom' }: { position?: 'top' | 'bottom' }): ReactNode {
   const insets = useSafeAreaInsets();
+  const duration = useReducedMotion() ? 0 : TRANSITION_DURATION_MS;
   return (
     <Toast
       config={TOAST_CONFIG}
+      animationConfig={{ type: 'timing', duration }}
       position={position}
       topOffset={insets.top + spacing.xxxl}
       bottomOffset={insets.bottom + BOTTOM_BAR_CLEARANCE}

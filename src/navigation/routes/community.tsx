@@ -2,7 +2,7 @@ import { CommunityScreen } from '../../screens/community/CommunityScreen';
 import { MediaViewerScreen } from '../../screens/community/MediaViewerScreen';
 import { MyContributionsScreen } from '../../screens/community/MyContributionsScreen';
 import { ShelterWizardScreen } from '../../screens/wizard/ShelterWizardScreen';
-import { MODAL_SCREEN_OPTIONS, Stack, Tab } from '../navigators';
+import { Stack, Tab } from '../navigators';
 
 export type CommunityParamList = {
   /** With `shelterId`, the wizard edits that shelter. */
@@ -15,16 +15,8 @@ export const communityTab = <Tab.Screen name="Community" component={CommunityScr
 
 export const communityScreens = (
   <>
-    <Stack.Screen
-      name="ShelterWizard"
-      component={ShelterWizardScreen}
-      options={MODAL_SCREEN_OPTIONS}
-    />
+    <Stack.Screen name="ShelterWizard" component={ShelterWizardScreen} />
     <Stack.Screen name="MyContributions" component={MyContributionsScreen} />
-    <Stack.Screen
-      name="MediaViewer"
-      component={MediaViewerScreen}
-      options={{ animation: 'fade' }}
-    />
+    <Stack.Screen name="MediaViewer" component={MediaViewerScreen} />
   </>
 );

@@ -2,7 +2,7 @@ import { AlertHazardsScreen } from '../../screens/settings/AlertHazardsScreen';
 import { CreditsScreen } from '../../screens/settings/CreditsScreen';
 import { SavedPlaceScreen } from '../../screens/settings/SavedPlaceScreen';
 import { SettingsScreen } from '../../screens/settings/SettingsScreen';
-import { MODAL_SCREEN_OPTIONS, Stack, Tab } from '../navigators';
+import { Stack, Tab } from '../navigators';
 
 export type SettingsParamList = {
   AlertHazards: undefined;
@@ -16,7 +16,7 @@ export const settingsTab = <Tab.Screen name="Settings" component={SettingsScreen
 export const settingsScreens = (
   <>
     <Stack.Screen name="AlertHazards" component={AlertHazardsScreen} />
-    <Stack.Screen name="SavedPlace" component={SavedPlaceScreen} options={MODAL_SCREEN_OPTIONS} />
+    <Stack.Screen name="SavedPlace" component={SavedPlaceScreen} />
     <Stack.Screen name="Credits" component={CreditsScreen} />
   </>
 );

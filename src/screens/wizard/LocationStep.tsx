@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { Button, Text } from '../../components/common';
 import { FieldError } from '../../components/community/FieldError';
@@ -23,12 +24,13 @@ export function LocationStep(): ReactNode {
   const mapStyle = useMapStyle();
   const { status, position, requestLocation } = useDeviceLocation();
   const { value: location, error, onChange } = useShelterField('location');
+  const isAnimated = !useReducedMotion();
   const mapRef = useRef<MapViewHandle>(null);
   const [positionRequestCount, setPositionRequestCount] = useState(0);
 
   function showLocation({ lat, lon }: Coordinates): void {
     onChange({ lat, lon });
-    mapRef.current?.moveToRegion(createRegion({ lat, lon }, STREET_SPAN_DEGREES), true);
+    mapRef.current?.moveToRegion(createRegion({ lat, lon }, STREET_SPAN_DEGREES), isAnimated);
   }
 
   // The stored position may be from an earlier launch, so the pin waits for a fresh fix.
