@@ -193,6 +193,49 @@ test('an added video is requested only when it is played', async ({ page, device
     .toBeGreaterThan(0);
 });
 
+test('a rating can be edited and deleted in My Contributions', async ({ page, device, stack }) => {
+  const { shelterId } = await createShelter(stack);
+  await (await ApiClient.signIn(stack, 'Test user 1')).rateShelter(shelterId, { stars: 5 });
+  await launchSignedIn(device, await stack.signInUser('Test user 1'));
+  await openMyContributions(page, 'Ratings');
+
+  await getButton(page, `Edit, ${SHELTER_NAME}`).click();
+  await page.getByRole('radio', { name: '2 stars' }).click();
+  await getButton(page, 'Submit rating').click();
+  await expect(page.getByRole('img', { name: '2 stars' })).toBeVisible();
+  await getButton(page, `Delete, ${SHELTER_NAME}`).click();
+  await getButton(page, 'Delete rating').click();
+
+  await expect(page.getByText('No ratings yet')).toBeVisible();
+});
+
+test('editing a photo in My Contributions replaces it', async ({ page, device, stack }) => {
+  const { owner, shelterId } = await createShelter(stack);
+  await owner.uploadMedia(shelterId, 'entrance.jpg');
+  await launchSignedIn(device, await stack.signInUser('Test owner'));
+  await openMyContributions(page, 'Media');
+
+  await getButton(page, `Edit, ${SHELTER_NAME}`).click();
+  await chooseFromLibrary(page, ['walkway.mp4']);
+
+  await expect(page.getByText('Replaced.')).toBeVisible();
+  expect(await stack.query('SELECT kind FROM media')).toEqual([{ kind: 'video' }]);
+});
+
+test('a replacement that fails to upload keeps the photo', async ({ page, device, stack }) => {
+  const { owner, shelterId } = await createShelter(stack);
+  await owner.uploadMedia(shelterId, 'entrance.jpg');
+  await launchSignedIn(device, await stack.signInUser('Test owner'));
+  await openMyContributions(page, 'Media');
+  await page.route(`${stack.apiUrl}/media?*`, route => route.abort());
+
+  await getButton(page, `Edit, ${SHELTER_NAME}`).click();
+  await chooseFromLibrary(page, ['walkway.mp4']);
+
+  await expect(page.getByRole('dialog').getByRole('alert')).toBeVisible();
+  expect(await stack.query('SELECT kind FROM media')).toEqual([{ kind: 'image' }]);
+});
+
 test('a swipe in the viewer shows the next photo', async ({ page, device, stack }) => {
   const { owner, shelterId, initialUrl } = await createShelter(stack);
   await owner.uploadMedia(shelterId, 'entrance.jpg');
