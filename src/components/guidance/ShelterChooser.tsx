@@ -28,7 +28,7 @@ export function ShelterChooser({
 }: ShelterChooserProps): ReactNode {
   const { t } = useTranslation(['guidance', 'common']);
   const needs = useAppSelector(selectNeeds);
-  const { list, error } = useNearestShelters(origin, EMPTY_FILTER);
+  const { list, error, refetch } = useNearestShelters(origin, EMPTY_FILTER);
 
   function describeUnmetNeeds({ accommodation }: ShelterSummary): string | undefined {
     const names = ACCOMMODATION_NEEDS.filter(
@@ -42,7 +42,10 @@ export function ShelterChooser({
       {!list && !error && <SkeletonList />}
       {(list ? list.entries.length === 0 : !!error) && (
         <>
-          <Notice message={t(list ? 'plan.noShelters' : 'match.unavailable')} />
+          <Notice
+            message={t(list ? 'plan.noShelters' : 'match.unavailable')}
+            action={list ? undefined : { label: t('common:actions.retry'), onPress: refetch }}
+          />
           <HelplineButtons />
         </>
       )}

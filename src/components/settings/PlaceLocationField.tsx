@@ -9,7 +9,7 @@ import { useDeviceLocation } from '../../hooks/useDeviceLocation';
 import type { MapViewHandle } from '../../services/mapView';
 import { useServices } from '../../services/ServicesContext';
 import { useAppStore } from '../../store/hooks';
-import { selectDevicePosition } from '../../store/slices/locationSlice';
+import { selectDevicePosition, selectLocationStatus } from '../../store/slices/locationSlice';
 import { createThemedStyles, radius, useTheme } from '../../theme';
 import { Button, Icon, Notice, Section, Text } from '../common';
 import { PlaceSearch } from '../maps/PlaceSearch';
@@ -84,7 +84,8 @@ export function PlaceLocationField({
     await requestLocation();
     setIsLocating(false);
     const position = selectDevicePosition(store.getState());
-    if (position) {
+    // The stored position may be from an earlier launch.
+    if (position && selectLocationStatus(store.getState()) === 'available') {
       onChange({ ...position, description: null });
     }
   }

@@ -63,14 +63,14 @@ export function AlertsScreen(): ReactNode {
   const subtitle = useCheckSubtitle(check, now);
   const isPositionOutdated = selectedId === DEVICE_LOCATION_ID && locationStatus === 'unavailable';
 
-  async function refresh(): Promise<void> {
+  async function refreshAlertList(): Promise<void> {
     setIsRefreshing(true);
     await dispatch(refreshAlerts());
     setIsRefreshing(false);
   }
 
   const error = useAppSelector(state => selectAlertsError(state, selectedId));
-  useRetryToast(useIsFocused() ? error : undefined, refresh);
+  useRetryToast(useIsFocused() ? error : undefined, refreshAlertList);
   useFocusEffect(useCallback(() => void dispatch(refreshAlerts()), [dispatch]));
 
   return (
@@ -83,10 +83,10 @@ export function AlertsScreen(): ReactNode {
           icon="refresh"
           label={t('refresh')}
           isDisabled={isRefreshing}
-          onPress={refresh}
+          onPress={refreshAlertList}
         />
       }
-      refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refresh} />}
+      refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refreshAlertList} />}
     >
       <LocationChips checks={checks} selectedId={selectedId} onSelect={setChosenId} />
       {check && isPositionOutdated && (
@@ -97,7 +97,7 @@ export function AlertsScreen(): ReactNode {
           check={check}
           now={now}
           isRefreshing={isRefreshing}
-          onRefresh={refresh}
+          onRefresh={refreshAlertList}
         />
       ) : (
         <UnknownPosition />

@@ -54,6 +54,26 @@ test('a row states the distance and that the shelter is unverified', async () =>
   ).toBeOnTheScreen();
 });
 
+test('choosing kilometers in Settings changes the distances', async () => {
+  await renderApp({ url: 'nearhaven://settings', routes: createShelterRoutes([CHAPEL]) });
+
+  await fireEvent.press(await screen.findByRole('radio', { name: 'Kilometers' }));
+  await fireEvent.press(screen.getByLabelText('Map'));
+
+  expect(await screen.findByLabelText(/^Chapel, 2(\.0)? km, /)).toBeOnTheScreen();
+});
+
+test.each(['Wildfire', 'showers'])('the filter sheet narrows the list to "%s"', async name => {
+  await renderOffline([SCHOOL, { ...ANNEX, hazards: ['wildfire'], tags: ['showers'] }]);
+  await findRowNames();
+
+  await fireEvent.press(screen.getByRole('button', { name: 'Filters' }));
+  await fireEvent.press(await screen.findByRole('checkbox', { name }));
+  await fireEvent.press(screen.getByRole('button', { name: 'Show shelters' }));
+
+  expect(await findRowNames()).toEqual(['Annex']);
+});
+
 test('says so when the nearest shelter is over 50 km away', async () => {
   await renderApp({ routes: createShelterRoutes([createShelter({ distanceKm: 51 })]) });
 

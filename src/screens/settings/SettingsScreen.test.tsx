@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeNotifications } from '../../../tests/fakes/alerts';
-import { DEVICE_POSITION } from '../../../tests/fakes/core';
+import { createFakeLocation, DEVICE_POSITION } from '../../../tests/fakes/core';
 import { createAlert, createAlertList } from '../../../tests/fixtures/alerts';
 import { renderApp } from '../../../tests/renderApp';
 import { notificationsEnabled } from '../../store/slices/notificationsSlice';
@@ -95,6 +95,18 @@ describe('saved places', () => {
     await pressButton('Save place');
 
     expect(screen.getByText('You already have a place with this name.')).toBeOnTheScreen();
+  });
+
+  test('the last position is not used for a place when no fresh one arrives', async () => {
+    const location = createFakeLocation();
+    await renderSettings({ services: { location } });
+    await pressButton(/^Add a place/);
+    location.getCurrentPosition.mockRejectedValue(new Error('timeout'));
+
+    await pressButton('Use my current location');
+
+    expect(await screen.findByText(/^Couldn't find your position/)).toBeOnTheScreen();
+    expect(screen.queryByText(/Tap the map to move the pin/)).toBeNull();
   });
 
   test('closing the form asks before it discards typed text', async () => {

@@ -19,6 +19,19 @@ async function renderDetail(fields) {
   return context;
 }
 
+test.each([
+  [{ category: 'bunker' }, /^Bunker/],
+  [{ tags: ['showers'] }, 'showers'],
+  [{ hazards: ['wildfire'] }, 'Wildfire'],
+  [{ capacity: 1200 }, '1,200 people'],
+  [{ description: 'Use the side door.' }, 'Use the side door.'],
+  [{ status: 'verified' }, 'Verified'],
+])('a shelter with %j shows %s', async (fields, expectedText) => {
+  await renderDetail(fields);
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
 test('shows the disclaimer, the source and the last-updated date', async () => {
   await renderDetail({ source: 'County registry' });
 
