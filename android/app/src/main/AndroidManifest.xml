@@ -12,6 +12,9 @@
     <uses-permission android:name="android.permission.SCHEDULE_EXACT_ALARM" tools:node="remove" />
     <uses-permission android:name="android.permission.WRITE_EXTERNAL_STORAGE" tools:node="remove" />
 
+    <!-- The location permissions would otherwise hide the app from devices without a location sensor. -->
+    <uses-feature android:name="android.hardware.location" android:required="false" />
+
     <!-- Navigation apps. Android 11 and later reveal only the apps that match these intents. -->
     <queries>
         <intent>
