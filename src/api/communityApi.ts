@@ -1,3 +1,4 @@
+import { infiniteQueryOptions, type Cursor } from './cursorPagination';
 import {
   generatedApi,
   type FeedPage,
@@ -14,13 +15,6 @@ import {
 const RATINGS_PAGE_SIZE = 5;
 /** Allows a 100 MB video at about 0.5 Mbit/s. */
 const UPLOAD_TIMEOUT_MS = 30 * 60_000;
-
-type Cursor = string | null;
-
-const infiniteQueryOptions = {
-  initialPageParam: null,
-  getNextPageParam: (page: { nextCursor: Cursor }) => page.nextCursor,
-};
 
 interface MediaFileRequest {
   shelterId: string;

@@ -1,6 +1,7 @@
 import type { Dispatch } from '@reduxjs/toolkit';
 
 import { sheltersChanged } from '../store/realtimeActions';
+import { infiniteQueryOptions, type Cursor } from './cursorPagination';
 import {
   generatedApi,
   type ListModerationQueueApiArg,
@@ -9,13 +10,6 @@ import {
 } from './generated/api';
 
 export type QueueFilter = NonNullable<ListModerationQueueApiArg['filter']>;
-
-type Cursor = string | null;
-
-const infiniteQueryOptions = {
-  initialPageParam: null,
-  getNextPageParam: (page: { nextCursor: Cursor }): Cursor => page.nextCursor,
-};
 
 /** Refreshes every view of a shelter after a write, without waiting for the socket's event. */
 const shelterWrite = {
@@ -52,7 +46,7 @@ export const moderationApi = generatedApi
         infiniteQueryOptions,
         query: ({ queryArg, pageParam }) => ({
           url: '/moderation/queue',
-          params: { filter: queryArg, cursor: pageParam ?? undefined },
+          params: { filter: queryArg, cursor: pageParam },
         }),
         providesTags: ['moderation'],
       }),
@@ -60,7 +54,7 @@ export const moderationApi = generatedApi
         infiniteQueryOptions,
         query: ({ pageParam }) => ({
           url: '/moderation/log',
-          params: { cursor: pageParam ?? undefined },
+          params: { cursor: pageParam },
         }),
         providesTags: ['moderation'],
       }),
@@ -68,7 +62,6 @@ export const moderationApi = generatedApi
   });
 
 export const {
-  useCloseSheltersMutation,
   useConfirmOperatingStatusMutation,
   useGetLogPagesInfiniteQuery,
   useGetQueuePagesInfiniteQuery,

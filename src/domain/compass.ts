@@ -1,6 +1,5 @@
-import type { Coordinates } from './coordinates';
+import { toRadians, type Coordinates } from './coordinates';
 
-const RADIANS_PER_DEGREE = Math.PI / 180;
 const COMPASS_DIRECTIONS = [
   'north',
   'northeast',
@@ -16,9 +15,9 @@ export type CompassDirection = (typeof COMPASS_DIRECTIONS)[number];
 
 /** Returns the initial great-circle bearing from `from` to `to`, to the nearest of eight points. */
 export function getCompassDirection(from: Coordinates, to: Coordinates): CompassDirection {
-  const fromLat = from.lat * RADIANS_PER_DEGREE;
-  const toLat = to.lat * RADIANS_PER_DEGREE;
-  const lonDelta = (to.lon - from.lon) * RADIANS_PER_DEGREE;
+  const fromLat = toRadians(from.lat);
+  const toLat = toRadians(to.lat);
+  const lonDelta = toRadians(to.lon - from.lon);
   const bearingRadians = Math.atan2(
     Math.sin(lonDelta) * Math.cos(toLat),
     Math.cos(fromLat) * Math.sin(toLat) - Math.sin(fromLat) * Math.cos(toLat) * Math.cos(lonDelta),

@@ -1,8 +1,15 @@
+import { z } from 'zod';
+
 /** A WGS 84 position in degrees. */
 export interface Coordinates {
   lat: number;
   lon: number;
 }
+
+export const coordinatesSchema = z.object({
+  lat: z.number().min(-90).max(90),
+  lon: z.number().min(-180).max(180),
+});
 
 /** A map viewport: its centre and its full height and width in degrees. */
 export interface MapRegion extends Coordinates {
@@ -12,7 +19,7 @@ export interface MapRegion extends Coordinates {
 
 const EARTH_RADIUS_METERS = 6_371_008.8;
 
-function toRadians(degrees: number): number {
+export function toRadians(degrees: number): number {
   return (degrees * Math.PI) / 180;
 }
 

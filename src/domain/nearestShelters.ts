@@ -1,8 +1,8 @@
 import { getDistanceMeters, type Coordinates } from './coordinates';
 
-export const NEAREST_COUNT = 20;
-export const NEARBY_RADIUS_METERS = 50_000;
-export const WIDENED_RADIUS_METERS = 200_000;
+const NEAREST_COUNT = 20;
+const NEARBY_RADIUS_METERS = 50_000;
+const WIDENED_RADIUS_METERS = 200_000;
 
 export interface WithDistance<Item> {
   shelter: Item;

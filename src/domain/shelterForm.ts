@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { HAZARDS } from './hazards';
 import { ACCOMMODATION_KEYS, SHELTER_CATEGORIES } from './shelter';
+import { collapseWhitespace, countCharacters } from './text';
 
 export const SHELTER_LIMITS = {
   minNameLength: 3,
@@ -32,14 +33,9 @@ const CAPACITY_PATTERN = /^(\d+|\d{1,3}([,. ]\d{3})+)$/;
 
 const withError = (error: ShelterFormError): { error: string } => ({ error });
 
-/** Counts code points, as the server does. */
-export function countCharacters(text: string): number {
-  return [...text].length;
-}
-
 /** Splits comma-separated text into distinct lower-case tags. */
 export function parseTags(text: string): string[] {
-  const tags = text.split(',').map(tag => tag.trim().replace(/\s+/g, ' ').toLowerCase());
+  const tags = text.split(',').map(tag => collapseWhitespace(tag).toLowerCase());
   return [...new Set(tags.filter(tag => tag !== ''))];
 }
 

@@ -3,7 +3,7 @@ import type { TravelMode } from './navigationApps';
 import type { Need } from './needs';
 
 /** About five minutes on foot: for someone caught outdoors or in a mobile home. */
-export const MAX_COVER_DISTANCE_METERS = 400;
+const MAX_COVER_DISTANCE_METERS = 400;
 const MAX_WALK_DISTANCE_METERS = 5_000;
 /** The radius of the offline cache. */
 const MAX_DRIVE_DISTANCE_METERS = 100_000;

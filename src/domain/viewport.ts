@@ -1,4 +1,4 @@
-import type { Coordinates, MapRegion } from './coordinates';
+import { toRadians, type Coordinates, type MapRegion } from './coordinates';
 
 const METERS_PER_DEGREE = 111_195;
 const TILE_SIZE = 256;
@@ -31,7 +31,7 @@ export function getRegionAround({ lat, lon }: Coordinates, radiusMeters: number)
     lat,
     lon,
     latDelta,
-    lonDelta: Math.min(360, latDelta / Math.cos((lat * Math.PI) / 180)),
+    lonDelta: Math.min(360, latDelta / Math.cos(toRadians(lat))),
   };
 }
 

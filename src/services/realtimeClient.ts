@@ -10,5 +10,5 @@ export interface RealtimeClient {
   /** Requests the deliveries for `token` on this and each later connection; null stops them. */
   setDeviceToken(token: string | null): void;
   /** Discards `message` while disconnected. */
-  send(message: ClientMessage): void;
+  sendMessage(message: ClientMessage): void;
 }

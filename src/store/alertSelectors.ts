@@ -3,6 +3,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { resolveAlertCheck, type AlertCheck, type WatchedLocation } from '../domain/alertCheck';
 import { isInsideAlertCoverage } from '../domain/alertCoverage';
 import type { Coordinates } from '../domain/coordinates';
+import { roundCoordinates } from '../domain/viewport';
 import type { RootState } from './rootReducer';
 import { selectAlertCache } from './slices/alertCacheSlice';
 import { selectIsOnline } from './slices/deviceSlice';
@@ -13,24 +14,22 @@ import { selectSavedPlaces } from './slices/savedPlacesSlice';
 export const DEVICE_LOCATION_ID = 'device';
 export const SEARCHED_LOCATION_ID = 'searched';
 
-/** Rounds to about 100 m, so that GPS noise causes no request and the server learns no more. */
-function roundDegrees(degrees: number): number {
-  return Math.round(degrees * 1000) / 1000;
-}
+/** About 100 m, so that GPS noise causes no request and the server learns no more. */
+const ROUNDING_STEPS_PER_DEGREE = 1000;
 
 function createWatchedLocation(
   id: string,
   label: string | null,
-  { lat, lon }: Coordinates,
+  position: Coordinates,
 ): WatchedLocation {
-  const coordinates = { lat: roundDegrees(lat), lon: roundDegrees(lon) };
+  const coordinates = roundCoordinates(position, ROUNDING_STEPS_PER_DEGREE);
   return { id, label, coordinates, isCovered: isInsideAlertCoverage(coordinates) };
 }
 
 function createDegreesSelector(axis: keyof Coordinates): (state: RootState) => number | null {
   return state => {
     const position = selectDevicePosition(state);
-    return position && roundDegrees(position[axis]);
+    return position && roundCoordinates(position, ROUNDING_STEPS_PER_DEGREE)[axis];
   };
 }
 

@@ -1,6 +1,6 @@
 import { createFakePushGateway } from '../../dev/services/fakePushGateway';
 
-export function createFakeRealtimeClient() {
+function createFakeRealtimeClient() {
   const listeners = new Set();
   return {
     subscribe(listener) {
@@ -8,7 +8,7 @@ export function createFakeRealtimeClient() {
       return () => void listeners.delete(listener);
     },
     setDeviceToken: jest.fn(),
-    send: jest.fn(),
+    sendMessage: jest.fn(),
     emit: event => listeners.forEach(listener => listener(event)),
   };
 }

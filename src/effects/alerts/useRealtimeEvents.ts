@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 
 import { useServices } from '../../services/ServicesContext';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { alertsChanged, deliveryReceived, sheltersChanged } from '../../store/realtimeActions';
+import { sheltersChanged } from '../../store/realtimeActions';
 import { refreshAlerts } from '../../store/refreshAlerts';
 import { selectIsForeground } from '../../store/slices/deviceSlice';
 
@@ -23,7 +23,7 @@ function createJitteredTask(task: () => void): { schedule(): void; cancel(): voi
   };
 }
 
-/** Turns the socket's change hints and the push deliveries into Redux actions. */
+/** Refreshes the data that a change hint or a push delivery concerns. */
 export function useRealtimeEvents(): void {
   const dispatch = useAppDispatch();
   const { realtime, pushGateway } = useServices();
@@ -34,10 +34,7 @@ export function useRealtimeEvents(): void {
       return;
     }
     const sheltersTask = createJitteredTask(() => dispatch(sheltersChanged()));
-    const alertsTask = createJitteredTask(() => {
-      dispatch(alertsChanged());
-      void dispatch(refreshAlerts());
-    });
+    const alertsTask = createJitteredTask(() => void dispatch(refreshAlerts()));
     const unsubscribe = realtime.subscribe(event => {
       // Hints sent before a connection opened are lost, so a connection counts as one.
       if (event.type === 'alertsChanged' || event.type === 'connected') {
@@ -57,7 +54,6 @@ export function useRealtimeEvents(): void {
   useEffect(
     () =>
       pushGateway.subscribe(delivery => {
-        dispatch(deliveryReceived(delivery));
         if (delivery.alert) {
           void dispatch(refreshAlerts());
         }

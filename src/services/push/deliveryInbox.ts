@@ -9,7 +9,7 @@ const MAX_DISPLAYED_KEY_COUNT = 200;
 
 export interface DeliveryInbox {
   /** Resolves when `delivery` may be acknowledged. Rejects if it could not be displayed. */
-  receive(delivery: Delivery): Promise<void>;
+  receiveDelivery(delivery: Delivery): Promise<void>;
   subscribe(listener: (delivery: Delivery) => void): () => void;
 }
 
@@ -19,7 +19,7 @@ export function createDeliveryInbox(
   notifications: NotificationService,
 ): DeliveryInbox {
   const listeners = new Set<(delivery: Delivery) => void>();
-  const enqueue = createSerialQueue();
+  const enqueueTask = createSerialQueue();
 
   async function displayOnce(delivery: Delivery): Promise<void> {
     const record = await storage.readRecord();
@@ -38,7 +38,7 @@ export function createDeliveryInbox(
   }
 
   return {
-    receive: delivery => enqueue(() => displayOnce(delivery)),
+    receiveDelivery: delivery => enqueueTask(() => displayOnce(delivery)),
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

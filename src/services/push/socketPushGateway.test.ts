@@ -39,10 +39,10 @@ async function createRegisteredGateway() {
 }
 
 async function deliverUntilAcknowledged(realtime, delivery) {
-  realtime.send.mockClear();
+  realtime.sendMessage.mockClear();
   realtime.emit({ type: 'delivery', delivery });
   await waitFor(() =>
-    expect(realtime.send).toHaveBeenCalledWith({ type: 'acknowledge', ids: [delivery.id] }),
+    expect(realtime.sendMessage).toHaveBeenCalledWith({ type: 'acknowledge', ids: [delivery.id] }),
   );
 }
 

@@ -24,7 +24,7 @@ export function createSocketPushGateway(dependencies: PushGatewayDependencies): 
   const storage = createPushStorage(dependencies.storage);
   const inbox = createDeliveryInbox(storage, notifications);
   /** Orders registration changes, so that a slow request cannot overwrite a later one. */
-  const enqueue = createSerialQueue();
+  const enqueueTask = createSerialQueue();
   let unsubscribeFromSocket: (() => void) | null = null;
 
   async function readActiveRecord(): Promise<PushRecord | null> {
@@ -42,10 +42,10 @@ export function createSocketPushGateway(dependencies: PushGatewayDependencies): 
 
   async function handleSocketEvent(event: RealtimeEvent): Promise<void> {
     if (event.type === 'delivery') {
-      await inbox.receive(event.delivery);
-      realtime.send({ type: 'acknowledge', ids: [event.delivery.id] });
+      await inbox.receiveDelivery(event.delivery);
+      realtime.sendMessage({ type: 'acknowledge', ids: [event.delivery.id] });
     } else if (event.type === 'error' && event.code === 'registration_not_found') {
-      await enqueue(restoreRegistration);
+      await enqueueTask(restoreRegistration);
     }
   }
 
@@ -99,7 +99,7 @@ export function createSocketPushGateway(dependencies: PushGatewayDependencies): 
       if (!isRegistrationMissing(error)) {
         throw error;
       }
-      await enqueue(restoreRegistration);
+      await enqueueTask(restoreRegistration);
       return api.listDeliveries(token);
     }
   }
@@ -114,19 +114,21 @@ export function createSocketPushGateway(dependencies: PushGatewayDependencies): 
         destinationShelterId,
       };
       const placeLabels = savedPlaces.map(place => place.label);
-      return enqueue(() => activateRecord({ token, registration, placeLabels, isActive: true }));
+      return enqueueTask(() =>
+        activateRecord({ token, registration, placeLabels, isActive: true }),
+      );
     },
-    unregister: () => enqueue(deleteRecord),
+    unregister: () => enqueueTask(deleteRecord),
     subscribe: inbox.subscribe,
     async sendTestNotification() {
-      const record = await enqueue(readActiveRecord);
+      const record = await enqueueTask(readActiveRecord);
       if (!record) {
         throw new Error('sendTestNotification requires an active registration');
       }
       await api.requestTestDelivery(record.token);
     },
     async resume() {
-      const record = await enqueue(readActiveRecord);
+      const record = await enqueueTask(readActiveRecord);
       if (record) {
         startListening(record.token);
       }
@@ -137,7 +139,7 @@ export function createSocketPushGateway(dependencies: PushGatewayDependencies): 
         return;
       }
       for (const delivery of await listDeliveries(record.token)) {
-        await inbox.receive(delivery);
+        await inbox.receiveDelivery(delivery);
         await api.acknowledgeDeliveries(record.token, [delivery.id]);
       }
     },

@@ -11,10 +11,10 @@ export interface SocketHandlers {
 
 export interface ReconnectingSocket {
   /** Drops any current connection and connects without delay. */
-  connect(): void;
-  disconnect(): void;
+  openConnection(): void;
+  closeConnection(): void;
   /** Discards `text` unless the connection is open. */
-  send(text: string): void;
+  sendText(text: string): void;
 }
 
 /** Exponential backoff with jitter, so that a server restart does not reconnect all clients at once. */
@@ -38,7 +38,7 @@ export function createReconnectingSocket(
     timer = setTimeout(callback, delayMs);
   }
 
-  function disconnect(): void {
+  function closeConnection(): void {
     clearTimeout(timer);
     if (socket) {
       socket.onopen = socket.onmessage = socket.onclose = null;
@@ -48,13 +48,13 @@ export function createReconnectingSocket(
   }
 
   function scheduleReconnect(): void {
-    disconnect();
-    setTimer(connect, getReconnectDelayMs(failureCount));
+    closeConnection();
+    setTimer(openConnection, getReconnectDelayMs(failureCount));
     failureCount += 1;
   }
 
-  function connect(): void {
-    disconnect();
+  function openConnection(): void {
+    closeConnection();
     attemptCount += 1;
     setTimer(scheduleReconnect, CONNECT_TIMEOUT_MS);
     socket = new WebSocket(url);
@@ -71,11 +71,11 @@ export function createReconnectingSocket(
     };
   }
 
-  function send(text: string): void {
+  function sendText(text: string): void {
     if (socket?.readyState === WebSocket.OPEN) {
       socket.send(text);
     }
   }
 
-  return { connect, disconnect, send };
+  return { openConnection, closeConnection, sendText };
 }

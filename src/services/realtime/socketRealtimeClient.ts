@@ -33,22 +33,22 @@ export function createSocketRealtimeClient(
     listeners.forEach(listener => listener(event));
   }
 
-  function send(message: ClientMessage): void {
-    socket.send(JSON.stringify(message));
+  function sendMessage(message: ClientMessage): void {
+    socket.sendText(JSON.stringify(message));
   }
 
   function sendSubscription(): void {
     if (deviceToken !== null) {
-      send({ type: 'subscribe', deviceToken });
+      sendMessage({ type: 'subscribe', deviceToken });
     }
   }
 
   function updateConnection(): void {
     const shouldRun = listeners.size > 0 && isOnline && (!isInBackground || deviceToken !== null);
     if (shouldRun && !isRunning) {
-      socket.connect();
+      socket.openConnection();
     } else if (!shouldRun) {
-      socket.disconnect();
+      socket.closeConnection();
     }
     isRunning = shouldRun;
   }
@@ -70,7 +70,7 @@ export function createSocketRealtimeClient(
   });
 
   return {
-    send,
+    sendMessage,
     subscribe(listener) {
       listeners.add(listener);
       updateConnection();

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { Shelter } from '../../api/generated/api';
+import { coordinatesSchema } from '../../domain/coordinates';
 import { HAZARDS } from '../../domain/hazards';
 import {
   ACCOMMODATION_KEYS,
@@ -8,7 +9,6 @@ import {
   SHELTER_CATEGORIES,
   SHELTER_STATUSES,
 } from '../../domain/shelter';
-import { coordinatesSchema } from '../slices/locationSlice';
 
 const timestampSchema = z.iso.datetime({ offset: true });
 

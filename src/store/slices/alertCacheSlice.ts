@@ -4,7 +4,7 @@ import { z } from 'zod';
 import type { ApiError } from '../../api/apiError';
 import type { Alert } from '../../api/generated/api';
 import type { AlertSnapshot } from '../../domain/alertCheck';
-import { coordinatesSchema } from './locationSlice';
+import { coordinatesSchema } from '../../domain/coordinates';
 import { placeRemoved } from './savedPlacesSlice';
 
 type StoredSnapshot = Omit<AlertSnapshot, 'alerts'> & { alertIds: string[] };

@@ -1,12 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
-import type { Coordinates } from '../../domain/coordinates';
-
-export const coordinatesSchema = z.object({
-  lat: z.number().min(-90).max(90),
-  lon: z.number().min(-180).max(180),
-});
+import { coordinatesSchema, type Coordinates } from '../../domain/coordinates';
 
 export const storedLocationSchema = z.object({ position: coordinatesSchema.nullable() });
 

@@ -1,9 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
-import type { Coordinates } from '../../domain/coordinates';
+import { coordinatesSchema, type Coordinates } from '../../domain/coordinates';
 import { EMPTY_FILTER, type ShelterFilter } from '../../domain/shelterFilter';
-import { coordinatesSchema } from './locationSlice';
 
 export const MAP_STYLE_PREFERENCES = ['auto', 'light', 'dark', 'satellite'] as const;
 

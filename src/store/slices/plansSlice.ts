@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { isApiError } from '../../api/apiError';
 import { generatedApi } from '../../api/generated/api';
+import { coordinatesSchema } from '../../domain/coordinates';
 import { TRAVEL_MODES } from '../../domain/navigationApps';
 import {
   assignShelter,
@@ -14,7 +15,6 @@ import {
   type PlanShelter,
   type PlanSlot,
 } from '../../domain/plan';
-import { coordinatesSchema } from './locationSlice';
 import { placeRemoved } from './savedPlacesSlice';
 
 const planShelterSchema = coordinatesSchema

@@ -1,8 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
+import { coordinatesSchema } from '../../domain/coordinates';
 import { MAX_SAVED_PLACE_COUNT, type SavedPlace } from '../../domain/savedPlace';
-import { coordinatesSchema } from './locationSlice';
 
 export const savedPlacesSchema = z.object({
   places: z.array(

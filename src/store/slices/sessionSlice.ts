@@ -1,6 +1,19 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { z } from 'zod';
 
 import type { Account, Session } from '../../api/generated/api';
+
+const sessionSchema = z.object({
+  token: z.string(),
+  user: z.object({
+    id: z.string(),
+    displayName: z.string(),
+    role: z.enum(['user', 'moderator']),
+    isSuspended: z.boolean(),
+  }),
+});
+
+export const storedSessionSchema = z.object({ current: sessionSchema.nullable() });
 
 export interface SessionState {
   /** Null for a visitor. */

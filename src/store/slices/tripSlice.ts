@@ -1,8 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
+import { coordinatesSchema } from '../../domain/coordinates';
 import type { Destination } from '../../domain/destination';
-import { coordinatesSchema } from './locationSlice';
 
 export const tripSchema = z.object({
   destination: coordinatesSchema
