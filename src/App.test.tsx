@@ -1,12 +1,16 @@
 import { act, render, screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../tests/fakes';
+import { createFakeStorage, createFullStorage } from '../tests/fakes/core';
 import { installFakeServer } from '../tests/fakes/server';
+import storedStateV1 from '../tests/fixtures/storedState.v1.json';
 import { renderApp } from '../tests/renderApp';
 import { App } from './App';
 import { preferencesChanged } from './store/slices/preferencesSlice';
 
 const SPANISH_LOCALE = { getLanguageTags: () => ['es-MX'], usesMetricSystem: () => true };
+
+afterEach(() => jest.restoreAllMocks());
 
 test('opens on the map without signing in', async () => {
   installFakeServer();
@@ -36,4 +40,21 @@ test('a language preference overrides the device language at once', async () => 
   await act(() => store.dispatch(preferencesChanged({ language: 'en' })));
 
   expect(await screen.findByRole('tab', { name: 'Map' })).toBeOnTheScreen();
+});
+
+test('opens when every stored entry is corrupt', async () => {
+  const entries = Object.keys(storedStateV1).map(key => [key, '{"trunc']);
+
+  await renderApp({ services: { storage: createFakeStorage(Object.fromEntries(entries)) } });
+
+  expect(await screen.findByRole('tab', { name: 'Map' })).toBeSelected();
+});
+
+test('opens with full storage and says that it cannot save', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+
+  await renderApp({ services: { storage: createFullStorage() } });
+
+  expect(await screen.findByText(/^Couldn't save to this phone/)).toBeOnTheScreen();
+  expect(screen.getByRole('tab', { name: 'Map' })).toBeSelected();
 });

@@ -14,7 +14,10 @@ const { readThing, writeThing } = baseApi.injectEndpoints({
 const BUSY = createProblem(503, 'overloaded', { headers: { 'retry-after': '2' } });
 
 beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
+afterEach(() => {
+  jest.useRealTimers();
+  jest.restoreAllMocks();
+});
 
 test("an error carries the problem document's code and members", async () => {
   const routes = { 'GET /thing': createProblem(409, 'conflict', { detail: 'taken' }) };
@@ -46,16 +49,38 @@ test("a captive portal's HTML page is an error, not data", async () => {
   expect(result).toMatchObject({ isError: true, error: { code: 'unknown' } });
 });
 
-test('a refused read is repeated after one to two times Retry-After', async () => {
+test.each([
+  [0, 2000],
+  [0.75, 3500],
+])('with the random value %d, a refused read is repeated after %i ms', async (random, delayMs) => {
+  jest.spyOn(Math, 'random').mockReturnValue(random);
   const { store, server } = await createTestStore({ routes: { 'GET /thing': BUSY } });
 
-  const request = store.dispatch(readThing.initiate());
-  await jest.advanceTimersByTimeAsync(1999);
+  store.dispatch(readThing.initiate());
+  await jest.advanceTimersByTimeAsync(delayMs - 1);
   expect(server.requests).toHaveLength(1);
-  server.routes['GET /thing'] = { name: 'thing' };
-  await jest.advanceTimersByTimeAsync(2001);
+
+  await jest.advanceTimersByTimeAsync(1);
+  expect(server.requests).toHaveLength(2);
+});
+
+test('a repeated read returns its data', async () => {
+  const respond = jest.fn().mockReturnValueOnce(BUSY).mockReturnValue({ name: 'thing' });
+  const { store } = await createTestStore({ routes: { 'GET /thing': respond } });
+
+  const request = store.dispatch(readThing.initiate());
+  await jest.advanceTimersByTimeAsync(4000);
 
   expect((await request).data).toEqual({ name: 'thing' });
+});
+
+test('a read with a long Retry-After fails without a wait', async () => {
+  const refusal = createProblem(429, 'rate_limited', { headers: { 'retry-after': '60' } });
+  const { store } = await createTestStore({ routes: { 'GET /thing': refusal } });
+
+  const { error } = await store.dispatch(readThing.initiate());
+
+  expect(error).toMatchObject({ status: 429, retryAfterSeconds: 60 });
 });
 
 test('a read that stays refused fails after three attempts', async () => {

@@ -1,12 +1,8 @@
 import type { ApiBaseQuery } from './axiosBaseQuery';
+import { getJitteredDelayMs } from './retryDelay';
 
 const MAX_RETRY_COUNT = 2;
 const MAX_RETRY_AFTER_SECONDS = 10;
-
-/** Returns one to two times `retryAfterSeconds`, so that refused clients do not return together. */
-function getJitteredDelayMs(retryAfterSeconds: number): number {
-  return retryAfterSeconds * 1000 * (1 + Math.random());
-}
 
 /** Repeats a read that the server refused with a short Retry-After. Writes are never repeated. */
 export function withRetryAfter(baseQuery: ApiBaseQuery): ApiBaseQuery {

@@ -5,7 +5,7 @@ import { isInsideAlertCoverage } from '../domain/alertCoverage';
 import type { Coordinates } from '../domain/coordinates';
 import { roundCoordinates } from '../domain/viewport';
 import type { RootState } from './rootReducer';
-import { selectAlertCache } from './slices/alertCacheSlice';
+import { readSnapshot, selectAlertCache } from './slices/alertCacheSlice';
 import { selectIsOnline } from './slices/deviceSlice';
 import { selectDevicePosition } from './slices/locationSlice';
 import { selectLastSearchedPlace } from './slices/mapSlice';
@@ -68,12 +68,7 @@ export const selectAlertChecks = createSelector(
   ],
   (locations, cache, isOnline, now): AlertCheck[] =>
     locations.map(location => {
-      const stored = cache.snapshotsByLocationId[location.id];
-      const snapshot = stored && {
-        ...stored,
-        alerts: stored.alertIds.flatMap(alertId => cache.alertsById[alertId] ?? []),
-      };
       const isReachable = isOnline && !(location.id in cache.errorsByLocationId);
-      return resolveAlertCheck(location, snapshot, { isReachable, now });
+      return resolveAlertCheck(location, readSnapshot(cache, location.id), { isReachable, now });
     }),
 );

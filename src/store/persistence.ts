@@ -9,6 +9,7 @@ import type { z } from 'zod';
 
 import type { Services } from '../services';
 import type { KeyValueStorage } from '../services/keyValueStorage';
+import { pickValidFields } from './partialParsing';
 
 /** Dispatched when a write fails, typically because the device storage is full. */
 export const storageWriteFailed = createAction('storage/writeFailed');
@@ -29,15 +30,8 @@ export type PersistSlice = <State extends object>(
   options: PersistOptions<NoInfer<State>>,
 ) => Reducer<State>;
 
-function pickValidFields(stored: PersistedState, schema: z.ZodObject): PersistedState {
-  if (stored === undefined) {
-    return undefined;
-  }
-  const validEntries = Object.entries(stored).flatMap(([field, value]) => {
-    const result = schema.shape[field]?.safeParse(value);
-    return result?.success ? [[field, result.data]] : [];
-  });
-  return { ...Object.fromEntries(validEntries), _persist: stored._persist };
+function dropInvalidFields(stored: PersistedState, schema: z.ZodObject): PersistedState {
+  return stored && { ...pickValidFields(stored, schema), _persist: stored._persist };
 }
 
 /** After a failed read the entry may still be intact, so the initial state must not replace it. */
@@ -72,7 +66,7 @@ export function createSlicePersister(
         // After a timeout, redux-persist would overwrite a slow entry with the initial state.
         timeout: 0,
         writeFailHandler: onWriteError,
-        migrate: async stored => pickValidFields(await migrate(stored, version), schema),
+        migrate: async stored => dropInvalidFields(await migrate(stored, version), schema),
       },
       slice.reducer,
     );

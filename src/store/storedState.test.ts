@@ -1,6 +1,7 @@
 import { createFakeStorage } from '../../tests/fakes/core';
 import storedStateV1 from '../../tests/fixtures/storedState.v1.json';
 import { createTestStore } from '../../tests/renderApp';
+import { selectAlertChecks } from './alertSelectors';
 import { ShelterCacheStorage } from './shelterCache/ShelterCacheStorage';
 
 // Every later version of the app must open this fixture. Add a migration instead of editing it.
@@ -15,6 +16,12 @@ async function restoreState(entries) {
   };
   const { store } = await createTestStore({ services });
   return store.getState();
+}
+
+/** Returns the fixture with the first `text` in the entry `key` replaced. */
+function replaceInEntry(key, text, replacement) {
+  expect(storedStateV1[key]).toContain(text);
+  return { ...storedStateV1, [key]: storedStateV1[key].replace(text, replacement) };
 }
 
 test('opens the state that version 1 stored', async () => {
@@ -54,5 +61,38 @@ test('the draft and the checklist survive the corruption of every other entry', 
   expect(await restoreState(Object.fromEntries(entries))).toMatchObject({
     contributions: { draft: DRAFT },
     goBag: GO_BAG,
+  });
+});
+
+test('a draft with an invalid field keeps its other fields', async () => {
+  const entries = replaceInEntry('persist:contributions', 'community_center', 'unknown_category');
+
+  expect((await restoreState(entries)).contributions.draft).toMatchObject({
+    ...DRAFT,
+    values: { name: 'Test hall', category: null },
+  });
+});
+
+test('a draft with an invalid media item loses only that item', async () => {
+  const entries = replaceInEntry('persist:contributions', 'image', 'unknown_kind');
+
+  expect((await restoreState(entries)).contributions.draft).toMatchObject({ ...DRAFT, media: [] });
+});
+
+test('a checklist with an invalid item keeps its other items', async () => {
+  const entries = replaceInEntry('persist:goBag', '[', '[null,');
+
+  expect((await restoreState(entries)).goBag).toMatchObject(GO_BAG);
+});
+
+test('an invalid cached alert is dropped without a claim of no alerts', async () => {
+  const entries = replaceInEntry('persist:alertCache', 'prepare', 'unknown_action');
+  const receivedAt = Date.parse('2026-03-04T12:00:00Z');
+
+  const checks = selectAlertChecks(await restoreState(entries), receivedAt);
+
+  expect(checks.find(check => check.location.id === 'place-1')).toMatchObject({
+    status: 'checking',
+    alerts: [],
   });
 });

@@ -13,6 +13,13 @@ export function createFakeStorage(initialEntries = {}) {
   };
 }
 
+/** Storage that can be read but rejects every write. */
+export function createFullStorage(initialEntries = {}) {
+  const storage = createFakeStorage(initialEntries);
+  storage.setItem.mockRejectedValue(new Error('database or disk is full'));
+  return storage;
+}
+
 export function createFakeLocation({ permission = 'granted', position = DEVICE_POSITION } = {}) {
   const listeners = new Set();
   return {

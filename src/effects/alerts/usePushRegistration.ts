@@ -1,5 +1,7 @@
 import { useCallback, useEffect } from 'react';
 
+import { toApiError } from '../../api/apiError';
+import { getJitteredDelayMs } from '../../api/retryDelay';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useServices } from '../../services/ServicesContext';
@@ -16,7 +18,12 @@ import { selectDestination } from '../../store/slices/tripSlice';
 
 /** Combines a series of taps on hazards into one request. */
 const DEBOUNCE_DELAY_MS = 300;
-const RETRY_DELAY_MS = 30_000;
+const MIN_RETRY_DELAY_SECONDS = 15;
+
+function getRetryDelayMs(error: unknown): number {
+  const retryAfterSeconds = toApiError(error).retryAfterSeconds ?? 0;
+  return getJitteredDelayMs(Math.max(MIN_RETRY_DELAY_SECONDS, retryAfterSeconds));
+}
 
 /** Returns a function that gives the current settings to the gateway. It changes when they do. */
 function useRegistrationUpdate(): () => Promise<void> {
@@ -63,16 +70,13 @@ export function usePushRegistration(): void {
     let timer = setTimeout(attemptUpdate, DEBOUNCE_DELAY_MS);
 
     async function attemptUpdate(): Promise<void> {
-      const status = await updateRegistration().then(
-        () => 'registered' as const,
-        () => 'failed' as const,
-      );
+      const [result] = await Promise.allSettled([updateRegistration()]);
       if (isSuperseded) {
         return;
       }
-      dispatch(registrationStatusChanged(status));
-      if (status === 'failed' && isOnline) {
-        timer = setTimeout(attemptUpdate, RETRY_DELAY_MS);
+      dispatch(registrationStatusChanged(result.status === 'fulfilled' ? 'registered' : 'failed'));
+      if (result.status === 'rejected' && isOnline) {
+        timer = setTimeout(attemptUpdate, getRetryDelayMs(result.reason));
       }
     }
 

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { Passkey } from 'react-native-passkey';
 
 import { nativePasskeys } from './passkeys';
@@ -5,6 +6,15 @@ import { nativePasskeys } from './passkeys';
 jest.mock('react-native-passkey', () => ({
   Passkey: { createPlatformKey: jest.fn(), getPlatformKey: jest.fn() },
 }));
+
+test.each([
+  ['15.8', false],
+  ['16.0', true],
+])('on iOS %s, passkey support is %s', (version, expected) => {
+  jest.spyOn(Platform, 'Version', 'get').mockReturnValue(version);
+
+  expect(nativePasskeys.isSupported()).toBe(expected);
+});
 
 test('a registration is reduced to the fields that the server verifies', async () => {
   const response = { clientDataJSON: 'data', attestationObject: 'attestation' };

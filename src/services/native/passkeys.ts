@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import {
   Passkey,
   type PasskeyCreateRequest,
@@ -18,6 +19,15 @@ const FAILURES_BY_CODE: Record<string, AuthenticationFailure> = {
   NotSupported: 'no_passkey_provider',
 };
 
+/** The library also accepts iOS 15, where passkeys were a preview behind a developer setting. */
+const MIN_IOS_VERSION = 16;
+
+function isPasskeySupported(): boolean {
+  return Platform.OS === 'ios'
+    ? Number.parseInt(Platform.Version, 10) >= MIN_IOS_VERSION
+    : Passkey.isSupported();
+}
+
 function throwAuthenticationError(error: PasskeyError): never {
   throw new AuthenticationError(FAILURES_BY_CODE[error.error] ?? 'failed', error);
 }
@@ -25,7 +35,7 @@ function throwAuthenticationError(error: PasskeyError): never {
 // Only the fields that the server verifies are relayed: the platforms omit `rawId` and `type` in
 // some versions, and encode extension results differently from WebAuthn's JSON form.
 export const nativePasskeys: PasskeyService = {
-  isSupported: () => Passkey.isSupported(),
+  isSupported: isPasskeySupported,
 
   async createCredential(options) {
     const { id, response } = await Passkey.createPlatformKey(options as PasskeyCreateRequest).catch(

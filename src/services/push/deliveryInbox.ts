@@ -1,8 +1,8 @@
 import type { Delivery } from '../../api/generated/api';
 import type { NotificationService } from '../notifications';
+import { createSerialQueue } from '../serialQueue';
 import { composeNotification } from './notificationContent';
 import type { PushStorage } from './pushStorage';
-import { createSerialQueue } from './serialQueue';
 
 /** Four times the number of deliveries that the server resends at once. */
 const MAX_DISPLAYED_KEY_COUNT = 200;

@@ -1,7 +1,7 @@
 import { waitFor } from '@testing-library/react-native';
 
 import { createFakeAlertsServices } from '../../../tests/fakes/alerts';
-import { createFakeStorage } from '../../../tests/fakes/core';
+import { createFakeStorage, createFullStorage } from '../../../tests/fakes/core';
 import { createProblem, installFakeServer } from '../../../tests/fakes/server';
 import { createDelivery, getTimestampInMinutes } from '../../../tests/fixtures/alerts';
 import { createPushApi } from './pushApi';
@@ -171,4 +171,29 @@ test('a new token deletes the registration of the previous one', async () => {
 
   const deletion = server.requests.find(request => request.route === 'DELETE /push/registration');
   expect(deletion.headers['X-Device-Token']).toBe(TOKEN);
+});
+
+test.each(['{"tok', '{"token":1}'])(
+  'the corrupt entry %s does not stop notifications',
+  async entry => {
+    const { gateway, notifications } = createGateway(
+      createFakeStorage({ 'push/registration': entry, 'push/displayedDeliveries': entry }),
+    );
+
+    await gateway.register(TOKEN, ['flood'], 30, -90, OPTIONS);
+    await gateway.fetchPendingDeliveries();
+
+    expect(notifications.display).toHaveBeenCalledTimes(1);
+  },
+);
+
+test('with full storage, a repeated delivery is displayed once', async () => {
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  const { gateway, notifications } = createGateway(createFullStorage());
+
+  await gateway.register(TOKEN, ['flood'], 30, -90, OPTIONS);
+  await gateway.fetchPendingDeliveries();
+  await gateway.fetchPendingDeliveries();
+
+  expect(notifications.display).toHaveBeenCalledTimes(1);
 });

@@ -4,11 +4,11 @@ import type { KeyValueStorage } from '../keyValueStorage';
 import type { NotificationService } from '../notifications';
 import type { PushGateway } from '../pushGateway';
 import type { RealtimeClient, RealtimeEvent } from '../realtimeClient';
+import { createSerialQueue } from '../serialQueue';
 import { createDeliveryInbox } from './deliveryInbox';
 import { composeForegroundServiceText } from './notificationContent';
 import { isRegistrationMissing, type PushApi } from './pushApi';
 import { createPushStorage, type PushRecord } from './pushStorage';
-import { createSerialQueue } from './serialQueue';
 
 export interface PushGatewayDependencies {
   api: PushApi;

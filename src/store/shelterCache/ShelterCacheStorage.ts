@@ -1,9 +1,9 @@
-import { z } from 'zod';
-
 import type { Shelter } from '../../api/generated/api';
 import type { KeyValueStorage } from '../../services/keyValueStorage';
+import { parseStoredJson } from '../../services/parseStoredJson';
+import { createSerialQueue } from '../../services/serialQueue';
 import type { ShelterCacheContent } from '../slices/shelterCacheSlice';
-import { MANIFEST_VERSION, manifestSchema, shelterSchema } from './schema';
+import { chunkSchema, MANIFEST_VERSION, manifestSchema } from './schema';
 
 const MANIFEST_KEY = 'shelterCache:manifest';
 
@@ -34,21 +34,19 @@ export class ShelterCacheStorage {
   /** What each chunk entry is known to hold, so that unchanged chunks are not written again. */
   private storedChunks: (string | null)[] = [];
   private pendingContent: ShelterCacheContent | null = null;
-  private lastWrite: Promise<unknown> = Promise.resolve();
+  private readonly enqueueTask = createSerialQueue();
 
   constructor(private readonly storage: KeyValueStorage) {}
 
   /** Returns every readable record. It never rejects: what is unreadable is downloaded again. */
   async read(): Promise<ShelterCacheContent> {
-    const manifest = parseEntry(await this.readEntry(MANIFEST_KEY), manifestSchema);
+    const manifest = parseStoredJson(await this.readEntry(MANIFEST_KEY), manifestSchema);
     this.storedChunks = await Promise.all(
       Array.from({ length: manifest?.chunkCount ?? 0 }, (_, index) =>
         this.readEntry(getChunkKey(index)),
       ),
     );
-    const shelters = this.storedChunks
-      .flatMap(chunk => parseEntry(chunk, z.array(z.unknown())) ?? [])
-      .flatMap(record => shelterSchema.safeParse(record).data ?? []);
+    const shelters = this.storedChunks.flatMap(chunk => parseStoredJson(chunk, chunkSchema) ?? []);
     return {
       areasByKey: manifest?.areasByKey ?? {},
       sheltersById: Object.fromEntries(shelters.map(shelter => [shelter.id, shelter])),
@@ -58,9 +56,7 @@ export class ShelterCacheStorage {
   /** Writes run one at a time, and a waiting write is superseded by a later one. */
   write(content: ShelterCacheContent): Promise<void> {
     this.pendingContent = content;
-    const write = this.lastWrite.then(() => this.writePendingContent());
-    this.lastWrite = Promise.allSettled([write]);
-    return write;
+    return this.enqueueTask(() => this.writePendingContent());
   }
 
   private readEntry(key: string): Promise<string | null> {
@@ -88,13 +84,5 @@ export class ShelterCacheStorage {
         this.storedChunks[index] = chunk;
       }
     }
-  }
-}
-
-function parseEntry<Value>(entry: string | null, schema: z.ZodType<Value>): Value | null {
-  try {
-    return schema.parse(JSON.parse(entry ?? ''));
-  } catch {
-    return null;
   }
 }

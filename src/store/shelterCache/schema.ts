@@ -9,10 +9,11 @@ import {
   SHELTER_CATEGORIES,
   SHELTER_STATUSES,
 } from '../../domain/shelter';
+import { createValidItemsSchema } from '../partialParsing';
 
 const timestampSchema = z.iso.datetime({ offset: true });
 
-export const shelterSchema: z.ZodType<Shelter> = coordinatesSchema.extend({
+const shelterSchema: z.ZodType<Shelter> = coordinatesSchema.extend({
   id: z.string(),
   name: z.string(),
   description: z.string(),
@@ -38,6 +39,8 @@ export const shelterSchema: z.ZodType<Shelter> = coordinatesSchema.extend({
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
 });
+
+export const chunkSchema = createValidItemsSchema(shelterSchema);
 
 export const MANIFEST_VERSION = 1;
 

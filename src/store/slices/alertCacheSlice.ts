@@ -5,6 +5,7 @@ import type { ApiError } from '../../api/apiError';
 import type { Alert } from '../../api/generated/api';
 import type { AlertSnapshot } from '../../domain/alertCheck';
 import { coordinatesSchema } from '../../domain/coordinates';
+import { storedAlertSchema } from '../storedAlertSchema';
 import { placeRemoved } from './savedPlacesSlice';
 
 type StoredSnapshot = Omit<AlertSnapshot, 'alerts'> & { alertIds: string[] };
@@ -18,7 +19,7 @@ interface AlertCacheState {
 }
 
 export const alertCacheSchema = z.object({
-  alertsById: z.record(z.string(), z.custom<Alert>()),
+  alertsById: z.record(z.string(), storedAlertSchema),
   snapshotsByLocationId: z.record(
     z.string(),
     z.object({
@@ -45,6 +46,19 @@ function deleteUnreferencedAlerts(state: AlertCacheState): void {
       delete state.alertsById[alertId];
     }
   }
+}
+
+/** Returns undefined if an alert of the snapshot was lost, because the rest could read as "no alerts". */
+export function readSnapshot(
+  state: AlertCacheState,
+  locationId: string,
+): AlertSnapshot | undefined {
+  const stored = state.snapshotsByLocationId[locationId];
+  if (stored === undefined) {
+    return undefined;
+  }
+  const alerts = stored.alertIds.flatMap(alertId => state.alertsById[alertId] ?? []);
+  return alerts.length === stored.alertIds.length ? { ...stored, alerts } : undefined;
 }
 
 export const alertCacheSlice = createSlice({

@@ -4,13 +4,18 @@ import { z } from 'zod';
 import type { ApiError } from '../../api/apiError';
 import { localMediaSchema, type LocalMedia } from '../../domain/media';
 import { EMPTY_SHELTER_FORM, shelterFormValuesSchema } from '../../domain/shelterForm';
+import { createValidItemsSchema, pickValidFields } from '../partialParsing';
 
+/** An invalid part takes its initial value, so that the rest of the draft is kept. */
 const draftSchema = z.object({
   /** Also the idempotency key of the submission and the upload session of its media. */
   id: z.string(),
-  stepIndex: z.int().min(0).max(4),
-  values: shelterFormValuesSchema,
-  media: z.array(localMediaSchema),
+  stepIndex: z.int().min(0).max(4).catch(0),
+  values: z.looseObject({}).transform(values => ({
+    ...EMPTY_SHELTER_FORM,
+    ...pickValidFields(values, shelterFormValuesSchema),
+  })),
+  media: createValidItemsSchema(localMediaSchema).catch([]),
 });
 
 const uploadSchema = z.object({
@@ -23,10 +28,10 @@ const uploadSchema = z.object({
 /** The draft and the upload queue share one entry, so that one write moves media between them. */
 export const storedContributionsSchema = z.object({
   draft: draftSchema.nullable(),
-  uploads: z.array(uploadSchema),
+  uploads: createValidItemsSchema(uploadSchema),
 });
 
-export type Draft = z.infer<typeof draftSchema>;
+type Draft = z.infer<typeof draftSchema>;
 export type Upload = z.infer<typeof uploadSchema>;
 export type UploadAttempt =
   { status: 'uploading'; progress: number } | { status: 'failed'; error: ApiError };

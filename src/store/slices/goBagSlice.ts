@@ -8,10 +8,13 @@ import {
   type EssentialItemId,
   type GoBag,
 } from '../../domain/goBag';
+import { createValidItemsSchema } from '../partialParsing';
 
 export const goBagSchema = z.object({
-  packedEssentialIds: z.array(z.enum(ESSENTIAL_ITEM_IDS)),
-  customItems: z.array(z.object({ id: z.string(), label: z.string(), done: z.boolean() })),
+  packedEssentialIds: createValidItemsSchema(z.enum(ESSENTIAL_ITEM_IDS)),
+  customItems: createValidItemsSchema(
+    z.object({ id: z.string(), label: z.string(), done: z.boolean() }),
+  ),
 });
 
 const initialState: GoBag = { packedEssentialIds: [], customItems: [] };

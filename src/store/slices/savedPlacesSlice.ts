@@ -3,9 +3,10 @@ import { z } from 'zod';
 
 import { coordinatesSchema } from '../../domain/coordinates';
 import { MAX_SAVED_PLACE_COUNT, type SavedPlace } from '../../domain/savedPlace';
+import { createValidItemsSchema } from '../partialParsing';
 
 export const savedPlacesSchema = z.object({
-  places: z.array(
+  places: createValidItemsSchema(
     coordinatesSchema.extend({
       id: z.string(),
       label: z.string(),
