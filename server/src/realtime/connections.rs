@@ -1,6 +1,6 @@
 //! The open sockets of this replica and their bounded outbound queues.
 
-use std::collections::HashMap;
+use std::collections::{BTreeMap, HashMap};
 
 use async_trait::async_trait;
 use parking_lot::Mutex;
@@ -28,7 +28,7 @@ struct Connection {
 #[derive(Default)]
 struct Registry {
     last_id: ConnectionId,
-    connections: HashMap<ConnectionId, Connection>,
+    connections: BTreeMap<ConnectionId, Connection>,
     subscribers: HashMap<RegistrationId, Vec<ConnectionId>>,
 }
 
@@ -101,10 +101,14 @@ impl Connections {
         }
     }
 
-    pub fn broadcast(&self, message: &Outbound) {
-        let mut registry = self.0.lock();
-        let ids: Vec<_> = registry.connections.keys().copied().collect();
-        registry.send_message(&ids, message);
+    /// In the order of connection.
+    pub fn list_ids(&self) -> Vec<ConnectionId> {
+        self.0.lock().connections.keys().copied().collect()
+    }
+
+    /// Skips the sockets that have closed.
+    pub fn send_message(&self, ids: &[ConnectionId], message: &Outbound) {
+        self.0.lock().send_message(ids, message);
     }
 }
 
@@ -141,7 +145,10 @@ mod tests {
         connections.subscribe(stalled_id, 7);
 
         for _ in 0..=QUEUE_CAPACITY {
-            connections.broadcast(&Outbound::Hint(Hint::AlertsChanged));
+            connections.send_message(
+                &connections.list_ids(),
+                &Outbound::Hint(Hint::AlertsChanged),
+            );
             reading.try_recv().unwrap();
         }
 
