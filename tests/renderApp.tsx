@@ -1,5 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { cleanup, render } from '@testing-library/react-native';
+import { setImmediate } from 'node:timers/promises';
 import { Linking } from 'react-native';
 
 import { baseApi } from '../src/api/baseApi';
@@ -12,10 +13,17 @@ import { installFakeServer } from './fakes/server';
 
 const stores = [];
 
-// Cancels the cache timers of RTK Query, which would keep the test process alive.
+/** Cancels the requests and the 60 s cache timers of RTK Query, which keep the test process alive. */
+async function stopQueries(store) {
+  store.dispatch(baseApi.util.resetApiState());
+  // A thunk that was waiting for a cancelled request can start another.
+  await setImmediate();
+  store.dispatch(baseApi.util.resetApiState());
+}
+
 afterEach(async () => {
   await cleanup();
-  stores.splice(0).forEach(store => store.dispatch(baseApi.util.resetApiState()));
+  await Promise.all(stores.splice(0).map(stopQueries));
 });
 
 export function waitForRehydration(persistor) {
