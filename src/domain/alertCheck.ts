@@ -4,7 +4,7 @@ import { getDistanceMeters, type Coordinates } from './coordinates';
 export const ALERT_REFRESH_INTERVAL_MS = 5 * 60_000;
 /** One refresh interval plus the time that its request may take. */
 const MAX_CURRENT_AGE_MS = ALERT_REFRESH_INTERVAL_MS + 60_000;
-/** A response vouches for the absence of alerts only this close to its coordinates. */
+/** A response confirms the absence of alerts only this close to its coordinates. */
 export const MAX_CURRENT_DISTANCE_METERS = 1_000;
 /** Its alerts stay listed much farther, because hiding a warning is the worse error. */
 const MAX_RELEVANT_DISTANCE_METERS = 25_000;

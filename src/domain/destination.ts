@@ -3,7 +3,7 @@ import type { Coordinates } from './coordinates';
 import { getOperatingStatus } from './operatingStatus';
 import { isWarning } from './travelAdvice';
 
-/** A trip that the user never ended is forgotten after this long. */
+/** A trip that the user never ended expires after this long. */
 const DESTINATION_LIFETIME_MS = 12 * 60 * 60_000;
 
 /** The shelter that the user is going to. */
@@ -12,7 +12,7 @@ export interface Destination extends Coordinates {
   name: string;
   /** Epoch milliseconds. */
   chosenAt: number;
-  /** The events that the user knew of when choosing, which are therefore not news. */
+  /** The events that the user knew of when choosing, which therefore raise no warning. */
   knownEventIds: string[];
 }
 

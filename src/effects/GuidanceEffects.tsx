@@ -40,7 +40,7 @@ function DestinationWatch({ destination }: { destination: Destination }): null {
   return null;
 }
 
-/** Reports a change at the destination on whichever screen is open, and ends a forgotten trip. */
+/** Reports a change at the destination on whichever screen is open, and ends an expired trip. */
 export function GuidanceEffects(): ReactNode {
   const destination = useAppSelector(selectDestination);
   return destination && <DestinationWatch destination={destination} />;

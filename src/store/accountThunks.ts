@@ -79,7 +79,7 @@ export function renameAccount(displayName: string): AppThunk<Promise<void>> {
   };
 }
 
-function forgetAccount(): AppThunk {
+function clearAccountState(): AppThunk {
   return dispatch => {
     dispatch(sessionEnded());
     dispatch(util.resetApiState());
@@ -90,7 +90,7 @@ function forgetAccount(): AppThunk {
 export function signOut(): AppThunk<Promise<void>> {
   return async dispatch => {
     await dispatch(endpoints.signOut.initiate(undefined, UNTRACKED));
-    dispatch(forgetAccount());
+    dispatch(clearAccountState());
   };
 }
 
@@ -98,7 +98,7 @@ export function deleteAccount(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const user = selectCurrentUser(getState());
     await dispatch(endpoints.deleteAccount.initiate(undefined, UNTRACKED)).unwrap();
-    dispatch(forgetAccount());
+    dispatch(clearAccountState());
     if (user !== null) {
       dispatch(discardLocalContributions(user.id));
     }

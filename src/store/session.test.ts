@@ -12,13 +12,20 @@ function createSignedInStore(routes = {}) {
   return createTestStore({ routes, actions: [createSignInAction()] });
 }
 
-test('the session is restored from the keychain, and is stored nowhere else', async () => {
+test('the session is restored from the keychain', async () => {
   const { services, persistor } = await createSignedInStore();
   await persistor.flush();
 
   const { store } = await createTestStore({ services: { secureStorage: services.secureStorage } });
 
   expect(selectSessionToken(store.getState())).toBe('session-token');
+});
+
+test('the session is not written to unencrypted storage', async () => {
+  const { services, persistor } = await createSignedInStore();
+
+  await persistor.flush();
+
   expect(await services.storage.getItem(STORAGE_KEY)).toBeNull();
 });
 

@@ -24,12 +24,12 @@ async function createSyncedStore(
     actions: [positionReceived(DEVICE_POSITION)],
   });
   const syncThunk = createShelterCacheSync();
-  const sync = () => store.dispatch(syncThunk);
-  await sync();
+  const syncCache = () => store.dispatch(syncThunk);
+  await syncCache();
   return {
     store,
     server,
-    sync,
+    syncCache,
     getCachedNames: () => selectCachedShelters(store.getState()).map(shelter => shelter.name),
     setServerShelters: nextShelters =>
       Object.assign(server.routes, createShelterRoutes(nextShelters)),
@@ -58,7 +58,7 @@ test('downloads every page', async () => {
 });
 
 test('caches the shelters near a saved place', async () => {
-  const { store, sync, getCachedNames } = await createSyncedStore();
+  const { store, syncCache, getCachedNames } = await createSyncedStore();
 
   store.dispatch(
     placeSaved({
@@ -69,36 +69,36 @@ test('caches the shelters near a saved place', async () => {
       lon: DISTANT.lon,
     }),
   );
-  await sync();
+  await syncCache();
 
   expect(getCachedNames()).toEqual(['Refuge', 'School', 'Distant']);
 });
 
 test('replaces the area after a long move', async () => {
-  const { store, sync, getCachedNames } = await createSyncedStore();
+  const { store, syncCache, getCachedNames } = await createSyncedStore();
 
   store.dispatch(positionReceived(DISTANT));
-  await sync();
+  await syncCache();
 
   expect(getCachedNames()).toEqual(['Distant']);
 });
 
 test('a shelter that was hidden is evicted at the next sync', async () => {
-  const { store, sync, getCachedNames, setServerShelters } = await createSyncedStore();
+  const { store, syncCache, getCachedNames, setServerShelters } = await createSyncedStore();
 
   setServerShelters([SCHOOL]);
   store.dispatch(sheltersChanged());
   jest.advanceTimersByTime(5 * 60_000);
-  await sync();
+  await syncCache();
 
   expect(getCachedNames()).toEqual(['School']);
 });
 
 test('a burst of changes causes no immediate download', async () => {
-  const { store, server, sync } = await createSyncedStore();
+  const { store, server, syncCache } = await createSyncedStore();
 
   store.dispatch(sheltersChanged());
-  await sync();
+  await syncCache();
 
   expect(server.requests).toHaveLength(1);
 });
