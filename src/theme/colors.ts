@@ -14,7 +14,7 @@ export const lightColors = {
   border: '#E2E8F0',
   borderStrong: '#64748B',
   neutral: '#475569',
-  neutralTint: '#F1F5F9',
+  neutralTint: '#EAEFF5',
   info: '#1D4ED8',
   infoTint: '#DBEAFE',
   success: '#047857',

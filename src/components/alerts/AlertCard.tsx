@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Alert } from '../../api/generated/api';
 import { getAlertTopic } from '../../domain/alertAdvice';
@@ -9,6 +9,9 @@ import { useAlertText } from '../../hooks/useAlertText';
 import { spacing } from '../../theme';
 import { ALERT_TONES, TOPIC_ICONS } from '../../theme/alerts';
 import { Card, Icon, IconTile, Pill, Text } from '../common';
+
+/** At the default text size. With less room for the title, the severity moves below it. */
+const MIN_TITLE_WIDTH = 112;
 
 interface AlertCardProps {
   alert: Alert;
@@ -19,6 +22,7 @@ export function AlertCard({ alert, now }: AlertCardProps): ReactNode {
   const { t } = useTranslation('alerts');
   const navigation = useNavigation();
   const text = useAlertText();
+  const { fontScale } = useWindowDimensions();
   const tone = ALERT_TONES[alert.urgency];
   const eventName = text.getEventName(alert);
   const severity = t(`severity.${alert.severity}`);
@@ -28,7 +32,7 @@ export function AlertCard({ alert, now }: AlertCardProps): ReactNode {
   const time = timeLeft ? `${timeRange} · ${timeLeft}` : timeRange;
   const headline =
     alert.headline === alert.event ? null : t('englishHeadline', { headline: alert.headline });
-  const spokenParts = [eventName, severity, alert.areaDesc, summary, headline, time];
+  const spokenParts = [eventName, alert.areaDesc, severity, summary, headline, time];
 
   return (
     <Card
@@ -38,16 +42,14 @@ export function AlertCard({ alert, now }: AlertCardProps): ReactNode {
     >
       <View style={styles.header}>
         <IconTile icon={TOPIC_ICONS[getAlertTopic(alert)]} tone={tone} />
-        <View style={styles.titles}>
-          <View style={styles.titleRow}>
-            <Text variant="button" style={styles.eventName}>
-              {eventName}
+        <View style={styles.titleRow}>
+          <View style={{ flexGrow: 1, flexBasis: MIN_TITLE_WIDTH * fontScale }}>
+            <Text variant="button">{eventName}</Text>
+            <Text variant="secondary" color="textSecondary" numberOfLines={2}>
+              {alert.areaDesc}
             </Text>
-            <Pill label={severity} tone={tone} />
           </View>
-          <Text variant="secondary" color="textSecondary" numberOfLines={2}>
-            {alert.areaDesc}
-          </Text>
+          <Pill label={severity} tone={tone} />
         </View>
       </View>
       <View style={styles.message}>
@@ -60,7 +62,7 @@ export function AlertCard({ alert, now }: AlertCardProps): ReactNode {
       </View>
       <View style={styles.time}>
         <Icon name="clock-outline" size={16} color="textSecondary" />
-        <Text variant="secondary" color="textSecondary" style={styles.titles}>
+        <Text variant="secondary" color="textSecondary" style={styles.timeText}>
           {time}
         </Text>
       </View>
@@ -70,16 +72,8 @@ export function AlertCard({ alert, now }: AlertCardProps): ReactNode {
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', gap: spacing.md },
-  titles: { flex: 1 },
-  titleRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.sm,
-    rowGap: 2,
-  },
-  eventName: { flexShrink: 1 },
+  titleRow: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+  timeText: { flex: 1 },
   message: { gap: spacing.xs },
   time: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 });

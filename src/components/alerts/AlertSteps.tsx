@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Alert } from '../../api/generated/api';
 import { isTravelDiscouraged } from '../../domain/alertAdvice';
@@ -9,10 +9,13 @@ import { radius, spacing, useTheme } from '../../theme';
 import { ALERT_TONES } from '../../theme/alerts';
 import { Card, Notice, Section, Text } from '../common';
 
+const NUMBER_SIZE = 26;
+
 export function AlertSteps({ alert }: { alert: Alert }): ReactNode {
   const { t } = useTranslation('alerts');
   const { colors } = useTheme();
   const { steps } = useAlertText().getAdvice(alert);
+  const numberSize = NUMBER_SIZE * Math.min(2, useWindowDimensions().fontScale);
   const tone = ALERT_TONES[alert.urgency];
 
   return (
@@ -21,7 +24,16 @@ export function AlertSteps({ alert }: { alert: Alert }): ReactNode {
         <Section title={t('detail.whatToDo')}>
           {steps.map((step, index) => (
             <View key={step} style={styles.step}>
-              <View style={[styles.number, { backgroundColor: colors[`${tone}Tint`] }]}>
+              <View
+                style={[
+                  styles.number,
+                  {
+                    minWidth: numberSize,
+                    minHeight: numberSize,
+                    backgroundColor: colors[`${tone}Tint`],
+                  },
+                ]}
+              >
                 <Text variant="label" color={tone}>
                   {index + 1}
                 </Text>
@@ -41,11 +53,8 @@ export function AlertSteps({ alert }: { alert: Alert }): ReactNode {
 const styles = StyleSheet.create({
   step: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md, marginTop: spacing.xs },
   number: {
-    minWidth: 26,
-    minHeight: 26,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: 6,
     borderRadius: radius.pill,
   },
   stepText: { flex: 1, paddingTop: 2 },

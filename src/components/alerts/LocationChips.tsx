@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { AlertCheck } from '../../domain/alertCheck';
 import { MAX_SAVED_PLACE_COUNT } from '../../domain/savedPlace';
@@ -9,7 +9,7 @@ import { DEVICE_LOCATION_ID, SEARCHED_LOCATION_ID } from '../../store/alertSelec
 import { useAppSelector } from '../../store/hooks';
 import { selectSavedPlaces } from '../../store/slices/savedPlacesSlice';
 import { spacing } from '../../theme';
-import { Chip, type IconName } from '../common';
+import { Chip, ChipTabs, type IconName, type Segment } from '../common';
 
 interface LocationChipsProps {
   checks: AlertCheck[];
@@ -24,43 +24,39 @@ export function LocationChips({ checks, selectedId, onSelect }: LocationChipsPro
   const places = useAppSelector(selectSavedPlaces);
   const hasSearchedPlace = checks.some(check => check.location.id === SEARCHED_LOCATION_ID);
 
-  function renderChip(locationId: string, icon: IconName): ReactNode {
+  function createTab(locationId: string, icon: IconName): Segment<string> {
     const check = checks.find(({ location }) => location.id === locationId);
     const label = check?.location.label ?? t('here');
     const alertCount = check?.alerts.length ?? 0;
-    return (
-      <Chip
-        key={locationId}
-        role="radio"
-        label={alertCount > 0 ? `${label} · ${alertCount}` : label}
-        icon={check?.status === 'unavailable' ? 'cloud-alert-outline' : icon}
-        isSelected={locationId === selectedId}
-        onPress={() => onSelect(locationId)}
-      />
-    );
+    return {
+      value: locationId,
+      label: alertCount > 0 ? `${label} · ${alertCount}` : label,
+      icon: check?.status === 'unavailable' ? 'cloud-alert-outline' : icon,
+    };
   }
 
+  const tabs = [
+    createTab(DEVICE_LOCATION_ID, 'crosshairs-gps'),
+    ...(hasSearchedPlace ? [createTab(SEARCHED_LOCATION_ID, 'magnify')] : []),
+    ...places.map(place => createTab(place.id, 'map-marker-outline')),
+  ];
+  const addButton = places.length < MAX_SAVED_PLACE_COUNT && (
+    <Chip label={t('addPlace')} icon="plus" onPress={() => navigation.navigate('SavedPlace')} />
+  );
+
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.scrollView}
-      contentContainerStyle={[styles.row, styles.content]}
-    >
-      <View role="radiogroup" aria-label={t('places')} style={styles.row}>
-        {renderChip(DEVICE_LOCATION_ID, 'crosshairs-gps')}
-        {hasSearchedPlace && renderChip(SEARCHED_LOCATION_ID, 'magnify')}
-        {places.map(place => renderChip(place.id, 'map-marker-outline'))}
-      </View>
-      {places.length < MAX_SAVED_PLACE_COUNT && (
-        <Chip label={t('addPlace')} icon="plus" onPress={() => navigation.navigate('SavedPlace')} />
-      )}
-    </ScrollView>
+    <View style={styles.tabs}>
+      <ChipTabs
+        label={t('places')}
+        tabs={tabs}
+        value={selectedId}
+        onChange={onSelect}
+        trailing={addButton}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  scrollView: { flexGrow: 0, marginHorizontal: -spacing.lg, marginVertical: -spacing.xs },
-  content: { paddingHorizontal: spacing.lg },
-  row: { flexDirection: 'row', gap: spacing.sm },
+  tabs: { marginHorizontal: -spacing.lg, marginTop: -spacing.xs, marginBottom: -spacing.md },
 });

@@ -18,7 +18,6 @@ export function BottomActionBar({ children }: { children: ReactNode }): ReactNod
 const useStyles = createThemedStyles(({ colors }) => ({
   bar: {
     flexDirection: 'row',
-    alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.md,

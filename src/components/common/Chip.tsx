@@ -18,7 +18,7 @@ interface ChipProps {
   /** Defaults to `checkbox` if `isSelected` is set, else to `button`. */
   role?: 'button' | 'checkbox' | 'radio';
   isDisabled?: boolean;
-  /** Adds a shadow, for use on a map. */
+  /** Adds a shadow and limits the font scale, for use on a map. */
   isFloating?: boolean;
 }
 
@@ -38,7 +38,12 @@ export function Chip({
   const content = (
     <View style={[styles.chip, isSelected && styles.selected, isFloating && styles.floating]}>
       {visibleIcon && <Icon name={visibleIcon} size={16} color={color} />}
-      <Text variant="secondary" color={color} style={styles.label}>
+      <Text
+        variant="secondary"
+        color={color}
+        maxFontSizeMultiplier={isFloating ? 1.5 : 2}
+        style={styles.label}
+      >
         {label}
       </Text>
     </View>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles, radius, spacing } from '../../theme';
 import { Button } from './Button';
@@ -35,13 +36,14 @@ export function ConfirmDialog({
 }: ConfirmDialogProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const marginBottom = useSafeAreaInsets().bottom + spacing.xl;
   if (!isVisible) {
     return null;
   }
 
   return (
     <ModalOverlay label={title} position="center" onDismiss={onCancel}>
-      <View style={styles.dialog} onAccessibilityEscape={onCancel}>
+      <View style={[styles.dialog, { marginBottom }]} onAccessibilityEscape={onCancel}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           <Text role="heading" variant="heading">
             {title}

@@ -50,7 +50,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   plain: { borderRadius: radius.pill },
   tonal: {
     width: sizes.control,
-    height: sizes.control,
+    height: 'auto',
+    minHeight: sizes.control,
     borderRadius: radius.control,
     backgroundColor: colors.infoTint,
   },

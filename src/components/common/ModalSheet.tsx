@@ -78,6 +78,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingRight: spacing.xs,
     paddingTop: spacing.sm,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.sm },
   content: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingTop: spacing.xs },
 }));

@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -35,6 +35,7 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const bannerHeight = useBannerHeight();
+  const [isScrolled, setIsScrolled] = useState(false);
   const isAboveBar = Boolean(footer) || headerProps.leading === 'none';
   const paddingBottom = spacing.xl + (isAboveBar ? 0 : insets.bottom);
 
@@ -45,12 +46,15 @@ export function Screen({
       style={[styles.screen, { paddingTop: insets.top }]}
     >
       <ScreenHeader {...headerProps} />
+      <View style={[styles.divider, isScrolled && styles.visibleDivider]} />
       {isScrollable ? (
         <ScrollView
           ref={scrollViewRef}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
+          scrollEventThrottle={32}
+          onScroll={event => setIsScrolled(event.nativeEvent.contentOffset.y > spacing.sm)}
           contentContainerStyle={[styles.content, { paddingBottom }]}
         >
           {children}
@@ -65,5 +69,7 @@ export function Screen({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
+  divider: { height: 1 },
+  visibleDivider: { backgroundColor: colors.border },
   content: { flexGrow: 1, gap: spacing.lg, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
 }));

@@ -14,6 +14,7 @@ export interface ScreenHeaderProps {
   leading?: 'back' | 'close' | 'none';
   /** Defaults to going back. */
   onLeadingPress?: () => void;
+  /** An IconButton. */
   trailing?: ReactNode;
   color?: ColorName;
 }
@@ -31,7 +32,7 @@ export function ScreenHeader({
   const isLarge = leading === 'none';
 
   return (
-    <View style={[styles.header, isLarge && styles.large]}>
+    <View style={[styles.header, isLarge && styles.large, trailing ? styles.withButton : null]}>
       {leading !== 'none' && (
         <IconButton
           icon={leading === 'back' ? 'arrow-left' : 'close'}
@@ -71,5 +72,6 @@ const styles = StyleSheet.create({
     paddingRight: spacing.lg,
   },
   large: { paddingLeft: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.sm },
+  withButton: { paddingRight: spacing.xs },
   titles: { flex: 1 },
 });

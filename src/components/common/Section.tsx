@@ -6,6 +6,7 @@ import { Text } from './Text';
 
 interface SectionProps {
   title: string;
+  /** A compact text button. */
   trailing?: ReactNode;
   children: ReactNode;
 }
@@ -17,7 +18,7 @@ export function Section({ title, trailing, children }: SectionProps): ReactNode 
         <Text role="heading" variant="label" color="textSecondary" style={styles.title}>
           {title}
         </Text>
-        {trailing}
+        {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
       </View>
       {children}
     </View>
@@ -28,4 +29,6 @@ const styles = StyleSheet.create({
   section: { gap: spacing.sm },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   title: { flex: 1 },
+  // Cancels the button's padding, so that its label aligns with the title and the content.
+  trailing: { marginRight: -spacing.md, marginVertical: -spacing.sm },
 });

@@ -62,7 +62,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     borderRadius: radius.control,
-    backgroundColor: colors.surfaceMuted,
+    backgroundColor: colors.neutralTint,
   },
   target: { flexGrow: 1, maxWidth: '100%', minWidth: 60, minHeight: sizes.touchTarget, padding: 3 },
   segment: {

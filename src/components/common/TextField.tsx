@@ -2,7 +2,7 @@ import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputInstance, type TextInputProps } from 'react-native';
 
 import { createThemedStyles, radius, sizes, spacing, useTheme } from '../../theme';
-import { Icon } from './Icon';
+import { FieldError } from './FieldError';
 import { Text } from './Text';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style'> {
@@ -57,14 +57,7 @@ export function TextField({
           </Text>
         ) : null}
       </View>
-      {error ? (
-        <View role="alert" aria-live="polite" style={styles.error}>
-          <Icon name="alert-circle" size={18} color="danger" />
-          <Text variant="secondary" color="danger" style={styles.errorText}>
-            {error}
-          </Text>
-        </View>
-      ) : null}
+      <FieldError message={error || undefined} />
       {hint && !error ? (
         <Text variant="caption" color="textSecondary">
           {hint}
@@ -100,6 +93,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
     outlineWidth: 0,
   },
   multiline: { minHeight: 104, textAlignVertical: 'top' },
-  error: { flexDirection: 'row', gap: 6 },
-  errorText: { flex: 1 },
 }));

@@ -14,6 +14,9 @@ import { TRANSITION_DURATION_MS } from './useMotionStyle';
 /** Clears the tab bar and the bottom action bar. */
 const BOTTOM_BAR_CLEARANCE = 84;
 
+/** A larger toast would cover the screen that it comments on. */
+const MAX_FONT_SCALE = 1.5;
+
 type ToastContentProps = ToastConfigParams<{ onRetry?: () => void }>;
 
 function ToastContent({ type, text1, props, isVisible, hide }: ToastContentProps): ReactNode {
@@ -34,12 +37,17 @@ function ToastContent({ type, text1, props, isVisible, hide }: ToastContentProps
         size={20}
         color="onInverse"
       />
-      <Text variant="secondary" color="onInverse" style={styles.message}>
+      <Text
+        variant="secondary"
+        color="onInverse"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={styles.message}
+      >
         {text1}
       </Text>
       {props.onRetry && (
         <Touchable onPress={retryRequest} style={styles.action}>
-          <Text variant="label" color="inverseAccent">
+          <Text variant="label" color="inverseAccent" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {t('actions.retry')}
           </Text>
         </Touchable>
@@ -76,6 +84,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     marginHorizontal: spacing.lg,
     paddingHorizontal: spacing.lg,
     borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: colors.borderStrong,
     backgroundColor: colors.inverse,
     boxShadow: shadows.floating,
   },

@@ -68,6 +68,7 @@ export function PagedList<Item>({
       )}
       ListHeaderComponent={header}
       ListEmptyComponent={placeholders[pages.state]}
+      ListEmptyComponentStyle={styles.placeholder}
       ListFooterComponent={pages.state === 'failed' ? failureFooter : moreButton}
       onEndReached={pages.loadMore}
       onEndReachedThreshold={1}
@@ -80,6 +81,7 @@ export function PagedList<Item>({
         />
       }
       contentContainerStyle={{
+        flexGrow: 1,
         paddingHorizontal: spacing.lg,
         paddingBottom: spacing.md + bottomInset,
       }}
@@ -87,4 +89,7 @@ export function PagedList<Item>({
   );
 }
 
-const styles = StyleSheet.create({ item: { paddingBottom: spacing.md } });
+const styles = StyleSheet.create({
+  item: { paddingBottom: spacing.md },
+  placeholder: { flexGrow: 1 },
+});

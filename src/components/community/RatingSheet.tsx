@@ -5,8 +5,7 @@ import { useRateShelterMutation } from '../../api/generated/api';
 import { MAX_COMMENT_LENGTH } from '../../domain/contributions';
 import { useContributionAction } from '../../hooks/useContributionAction';
 import { useLatestCallback } from '../../hooks/useLatestCallback';
-import { TextField } from '../common';
-import { FieldError } from './FieldError';
+import { FieldError, TextField } from '../common';
 import { FormSheet } from './FormSheet';
 import { StarInput } from './Stars';
 

@@ -6,8 +6,7 @@ import { useReportShelterMutation, useUpdateReportMutation } from '../../api/gen
 import { MAX_COMMENT_LENGTH, REPORT_REASONS, type ReportReason } from '../../domain/contributions';
 import { useContributionAction } from '../../hooks/useContributionAction';
 import { useLatestCallback } from '../../hooks/useLatestCallback';
-import { Chip, ChipGroup, Section, TextField, type IconName } from '../common';
-import { FieldError } from './FieldError';
+import { Chip, ChipGroup, FieldError, Section, TextField, type IconName } from '../common';
 import { FormSheet } from './FormSheet';
 
 export const REPORT_REASON_ICONS: Record<ReportReason, IconName> = {

@@ -15,8 +15,7 @@ import {
   type Upload,
 } from '../../store/slices/contributionsSlice';
 import { spacing } from '../../theme';
-import { Card, IconButton, ProgressBar, Text } from '../common';
-import { FieldError } from './FieldError';
+import { Card, FieldError, IconButton, ProgressBar, Text } from '../common';
 import { LocalMediaThumbnail } from './MediaThumbnail';
 
 function UploadRow({ upload: { media } }: { upload: Upload }): ReactNode {

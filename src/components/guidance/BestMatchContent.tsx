@@ -9,7 +9,7 @@ import type { BestMatchResult } from '../../hooks/useBestMatch';
 import { useGoToShelter } from '../../hooks/useGoToShelter';
 import { useSystemLinks } from '../../hooks/useSystemLinks';
 import { sizes, spacing } from '../../theme';
-import { Button, HelplineButtons, SkeletonList, Text, Touchable } from '../common';
+import { Button, HelplineButtons, Notice, SkeletonList, Text, Touchable } from '../common';
 import { MatchCaveats, MatchReasons } from './MatchReasons';
 import { MatchRow } from './MatchRow';
 import { useMatchText } from './useMatchText';
@@ -21,30 +21,26 @@ interface BestMatchContentProps {
   label?: string;
 }
 
-function Statement({ title, message }: { title: string; message: string }): ReactNode {
-  return (
-    <View>
-      <Text role="heading" variant="heading">
-        {title}
-      </Text>
-      <Text variant="secondary" color="textSecondary">
-        {message}
-      </Text>
-    </View>
-  );
-}
-
 function NoShelter({ result }: { result: BestMatchResult }): ReactNode {
   const { t } = useTranslation('guidance');
   const text = useAlertText();
   const { alert, travel, status } = result;
 
   if (alert && travel === null) {
-    return <Statement title={t('match.stay')} message={text.getAdvice(alert).summary} />;
+    return (
+      <Notice
+        tone="warning"
+        icon="home-alert"
+        title={t('match.stay')}
+        message={text.getAdvice(alert).summary}
+      />
+    );
   }
   if (alert?.protectiveAction === 'take_cover') {
     const message = `${text.getAdvice(alert).summary} ${t('match.noCoverNearby')}`;
-    return <Statement title={t('match.takeCover')} message={message} />;
+    return (
+      <Notice tone="warning" icon="home-alert" title={t('match.takeCover')} message={message} />
+    );
   }
   if (status === 'loading') {
     return <SkeletonList rowCount={1} />;
@@ -52,7 +48,11 @@ function NoShelter({ result }: { result: BestMatchResult }): ReactNode {
   const reason = status === 'ready' ? 'none' : 'unavailable';
   return (
     <>
-      <Statement title={t(`match.${reason}`)} message={t(`match.${reason}Message`)} />
+      <Notice
+        icon="home-search-outline"
+        title={t(`match.${reason}`)}
+        message={t(`match.${reason}Message`)}
+      />
       <HelplineButtons />
     </>
   );
@@ -85,7 +85,7 @@ export function BestMatchContent({ result, origin, label }: BestMatchContentProp
         onPress={() => navigation.navigate('ShelterDetail', { shelterId: shelter.id })}
         style={styles.summary}
       >
-        <Text variant="label" color="textSecondary">
+        <Text variant="label" color="info">
           {heading}
         </Text>
         <Text variant="heading">{name}</Text>

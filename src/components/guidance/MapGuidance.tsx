@@ -91,9 +91,7 @@ function Suggestion({ origin, alerts }: SituationProps): ReactNode {
     );
   }
   return primary && travel && !isFiltered ? (
-    <Frame>
-      <MatchRow kind="best" match={primary} origin={origin} mode={travel.mode} />
-    </Frame>
+    <MatchRow kind="best" match={primary} origin={origin} mode={travel.mode} />
   ) : null;
 }
 

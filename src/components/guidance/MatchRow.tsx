@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { ShelterMatch } from '../../domain/bestMatch';
 import type { Coordinates } from '../../domain/coordinates';
 import type { TravelMode } from '../../domain/navigationApps';
 import { useGoToShelter } from '../../hooks/useGoToShelter';
-import { sizes, spacing } from '../../theme';
+import { createThemedStyles, radius, sizes, spacing } from '../../theme';
 import { IconButton, Text, Touchable } from '../common';
 import { useOperatingStatusLabel } from '../shelters/useOperatingStatusLabel';
 import { useMatchText } from './useMatchText';
@@ -22,23 +22,27 @@ interface MatchRowProps {
 /** A suggested shelter in one row, with its caveats and a button that opens the route. */
 export function MatchRow({ kind, match, origin, mode }: MatchRowProps): ReactNode {
   const { t } = useTranslation('guidance');
+  const styles = useStyles();
   const navigation = useNavigation();
   const goToShelter = useGoToShelter();
   const { describePosition, listCaveats } = useMatchText(origin);
   const { shelter } = match;
   const operating = useOperatingStatusLabel(shelter);
-  const title = t(`match.${kind}Row`, { name: shelter.name });
+  const kindName = t(`match.kinds.${kind}`);
   const facts = [describePosition(match), ...(match.isConfirmedOpen ? [operating.name] : [])];
   const caveats = listCaveats(match);
 
   return (
     <View style={styles.row}>
       <Touchable
-        aria-label={[title, ...facts, ...caveats].join(', ')}
+        aria-label={[`${kindName}: ${shelter.name}`, ...facts, ...caveats].join(', ')}
         onPress={() => navigation.navigate('ShelterDetail', { shelterId: shelter.id })}
         style={styles.text}
       >
-        <Text variant="bodyStrong">{title}</Text>
+        <Text variant="captionStrong" color="info">
+          {kindName}
+        </Text>
+        <Text variant="bodyStrong">{shelter.name}</Text>
         <Text variant="secondary" color="textSecondary">
           {facts.join(' · ')}
           {caveats.length > 0 && (
@@ -56,7 +60,17 @@ export function MatchRow({ kind, match, origin, mode }: MatchRowProps): ReactNod
   );
 }
 
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    padding: spacing.sm,
+    paddingLeft: spacing.md,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.background,
+  },
   text: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
-});
+}));

@@ -11,10 +11,11 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { usePlanRoute } from '../../hooks/usePlanRoute';
 import type { MapMarker } from '../../services/mapView';
 import { useServices } from '../../services/ServicesContext';
-import { createThemedStyles, radius, useTheme } from '../../theme';
+import { createThemedStyles, pinColors, radius, useTheme } from '../../theme';
 import { routeColors } from '../../theme/routeColors';
-import { IconTile, Notice, Skeleton, Text, type IconName } from '../common';
+import { Notice, Skeleton, Text, type IconName } from '../common';
 import { useFormatDuration } from '../route/useFormatDuration';
+import { GlyphPin } from '../shelters/ShelterPin';
 
 const MAP_HEIGHT = 200;
 
@@ -45,9 +46,9 @@ export function PlanRouteMap({ place, shelter }: PlanRouteMapProps): ReactNode {
   }
 
   function createMarker(coordinates: Coordinates, icon: IconName, label: string): MapMarker {
-    const content = <IconTile icon={icon} size={30} />;
+    const content = <GlyphPin icon={icon} color={pinColors.cluster} />;
     return {
-      id: `${icon}/${mapStyle}`,
+      id: icon,
       coordinates,
       content,
       anchor: 'center',
@@ -65,7 +66,7 @@ export function PlanRouteMap({ place, shelter }: PlanRouteMapProps): ReactNode {
           mapStyle={mapStyle}
           markers={[
             createMarker(place, 'map-marker', place.label),
-            createMarker(shelter, 'shield-home', shelter.name),
+            createMarker(shelter, 'flag-checkered', shelter.name),
           ]}
           polylines={[{ id: 'route', points, color: routeColors.clear, width: 5 }]}
           isInteractive={false}

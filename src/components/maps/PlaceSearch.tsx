@@ -111,7 +111,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surface,
     boxShadow: shadows.floating,
   },
-  outlined: { backgroundColor: colors.surface, borderWidth: 1, borderColor: colors.borderStrong },
+  outlined: {
+    borderRadius: radius.control,
+    backgroundColor: colors.surface,
+    borderWidth: 1,
+    borderColor: colors.borderStrong,
+  },
   input: {
     flex: 1,
     minWidth: 0,

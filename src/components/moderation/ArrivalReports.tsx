@@ -31,7 +31,11 @@ export function ArrivalReports({ shelter }: { shelter: Shelter }): ReactNode {
 
   function renderCounts(): ReactNode {
     if (currentData === undefined && !isOnline) {
-      return <Notice icon="cloud-off-outline" message={t('arrivals.offline')} />;
+      return (
+        <Text variant="secondary" color="textSecondary">
+          {t('arrivals.offline')}
+        </Text>
+      );
     }
     if (currentData === undefined && isError) {
       const action = { label: t('common:actions.retry'), onPress: refetch };

@@ -8,7 +8,7 @@ import { Text } from '../common';
 export function RouteHeadline({ figure, detail }: { figure: string; detail: string }): ReactNode {
   return (
     <View accessible aria-live="polite" style={styles.headline}>
-      <Text variant="title" style={styles.text}>
+      <Text variant="title" maxFontSizeMultiplier={1.5} style={styles.text}>
         {figure}
       </Text>
       <Text variant="secondary" color="textSecondary" style={styles.text}>

@@ -11,7 +11,7 @@ import { useServices } from '../../services/ServicesContext';
 import { useAppStore } from '../../store/hooks';
 import { selectDevicePosition, selectLocationStatus } from '../../store/slices/locationSlice';
 import { createThemedStyles, radius, useTheme } from '../../theme';
-import { Button, Icon, Notice, Section, Text } from '../common';
+import { Button, FieldError, Icon, Notice, Section, Text } from '../common';
 import { PlaceSearch } from '../maps/PlaceSearch';
 
 const MAP_SPAN_DEGREES = 0.04;
@@ -93,6 +93,7 @@ export function PlaceLocationField({
   return (
     <Section title={t('places.where')}>
       <PlaceSearch onSelect={({ lat, lon, label }) => onChange({ lat, lon, description: label })} />
+      <FieldError message={error} />
       <Button
         label={t('places.useCurrent')}
         icon="crosshairs-gps"
@@ -101,7 +102,6 @@ export function PlaceLocationField({
         isLoading={isLocating}
         onPress={applyDevicePosition}
       />
-      {error ? <Notice tone="danger" message={error} /> : null}
       {location && <PlaceMap location={location} onChange={onChange} />}
     </Section>
   );

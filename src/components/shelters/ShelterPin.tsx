@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { pinColors, radius, shadows, sizes } from '../../theme';
-import { Text } from '../common';
+import { Text, type IconName } from '../common';
 import {
   APPEARANCES,
   getShelterAppearance,
@@ -15,6 +15,12 @@ interface StatusPinProps {
   appearance: ShelterAppearance;
   /** Enlarges the pin of the shelter that the screen is about. */
   isProminent?: boolean;
+}
+
+interface GlyphPinProps {
+  icon: IconName;
+  color: string;
+  size?: number;
 }
 
 /** The content of a shelter's map marker. Anchor it at its centre. */
@@ -31,10 +37,13 @@ export function ShelterPin({
 export function StatusPin({ appearance, isProminent = false }: StatusPinProps): ReactNode {
   const { icon, pinColor } = APPEARANCES[appearance];
   const size = isProminent || appearance === 'open' ? 38 : 32;
+  return <GlyphPin icon={icon} color={pinColor} size={size} />;
+}
 
+export function GlyphPin({ icon, color, size = 32 }: GlyphPinProps): ReactNode {
   return (
     <View style={styles.target}>
-      <View style={[styles.disc, { width: size, height: size, backgroundColor: pinColor }]}>
+      <View style={[styles.disc, { width: size, height: size, backgroundColor: color }]}>
         <MaterialDesignIcons aria-hidden name={icon} size={size * 0.54} color={pinColors.outline} />
       </View>
     </View>

@@ -96,7 +96,6 @@ function LoadedAlert({ alert, detail }: { alert: Alert; detail: AlertDetailState
                 label={t('detail.share')}
                 color={bannerColors.content}
                 onPress={shareAlert}
-                style={styles.share}
               />
             )
           }
@@ -139,6 +138,5 @@ export function AlertDetailScreen({ route }: RootScreenProps<'AlertDetail'>): Re
 
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  share: { marginRight: -spacing.md },
   content: { gap: spacing.lg, padding: spacing.lg },
 }));

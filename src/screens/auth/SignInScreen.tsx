@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import Toast from 'react-native-toast-message';
 
 import { useListSignInMethodsQuery } from '../../api/generated/api';
-import { Notice, Screen, Skeleton } from '../../components/common';
+import { Button, Notice, Screen, Skeleton } from '../../components/common';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -58,11 +58,10 @@ export function SignInScreen({ navigation }: RootScreenProps<'SignIn'>): ReactNo
           </View>
         )}
         {!methods && isOnline && !isFetching && error && (
-          <Notice
-            tone="danger"
-            message={getErrorMessage(error)}
-            action={{ label: translateCommon('actions.retry'), onPress: () => void refetch() }}
-          />
+          <>
+            <Notice tone="warning" message={getErrorMessage(error)} />
+            <Button label={translateCommon('actions.retry')} onPress={() => void refetch()} />
+          </>
         )}
       </View>
     </Screen>

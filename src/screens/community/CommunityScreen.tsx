@@ -66,7 +66,7 @@ export function CommunityScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.md, paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  header: { gap: spacing.md, paddingTop: spacing.sm, paddingBottom: spacing.sm },
   feedTitle: { marginTop: spacing.xs },
   add: {
     position: 'absolute',

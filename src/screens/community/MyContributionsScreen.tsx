@@ -1,9 +1,7 @@
 import { useState, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 
-import { Chip, Screen } from '../../components/common';
-import { spacing } from '../../theme';
+import { ChipTabs, Screen } from '../../components/common';
 import { BlockedUserList } from './BlockedUserList';
 import { OwnMediaList } from './OwnMediaList';
 import { OwnNoticeList } from './OwnNoticeList';
@@ -27,30 +25,16 @@ export function MyContributionsScreen(): ReactNode {
   const List = LISTS[section];
   return (
     <Screen title={t('contributions.title')} isScrollable={false}>
-      <ScrollView
-        horizontal
-        role="radiogroup"
-        aria-label={t('contributions.title')}
-        showsHorizontalScrollIndicator={false}
-        style={styles.sections}
-        contentContainerStyle={styles.sectionsContent}
-      >
-        {CONTRIBUTION_SECTIONS.map(value => (
-          <Chip
-            key={value}
-            role="radio"
-            label={t(`contributions.sections.${value}`)}
-            isSelected={value === section}
-            onPress={() => setSection(value)}
-          />
-        ))}
-      </ScrollView>
+      <ChipTabs
+        label={t('contributions.title')}
+        tabs={CONTRIBUTION_SECTIONS.map(value => ({
+          value,
+          label: t(`contributions.sections.${value}`),
+        }))}
+        value={section}
+        onChange={setSection}
+      />
       <List />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  sections: { flexGrow: 0, flexShrink: 0 },
-  sectionsContent: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
-});

@@ -2,24 +2,17 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Chip, ChipGroup, ModalSheet, Section, Text, type IconName } from '../../components/common';
+import { ModalSheet, Section, Text } from '../../components/common';
 import type { ShelterAppearance } from '../../components/shelters/shelterAppearance';
 import { StatusPin } from '../../components/shelters/ShelterPin';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import {
-  MAP_STYLE_PREFERENCES,
   mapStyleChosen,
   selectMapStylePreference,
   type MapStylePreference,
 } from '../../store/slices/mapSlice';
 import { spacing } from '../../theme';
-
-const STYLE_ICONS: Record<MapStylePreference, IconName> = {
-  auto: 'theme-light-dark',
-  light: 'white-balance-sunny',
-  dark: 'weather-night',
-  satellite: 'satellite-variant',
-};
+import { MapStylePicker } from './MapStylePicker';
 
 const LEGEND: ShelterAppearance[] = [
   'open',
@@ -47,18 +40,7 @@ export function MapStyleSheet({ isVisible, onClose }: MapStyleSheetProps): React
 
   return (
     <ModalSheet isVisible={isVisible} title={t('map.style.title')} onClose={onClose}>
-      <ChipGroup>
-        {MAP_STYLE_PREFERENCES.map(style => (
-          <Chip
-            key={style}
-            role="radio"
-            label={t(`map.style.${style}`)}
-            icon={STYLE_ICONS[style]}
-            isSelected={style === preference}
-            onPress={() => chooseStyle(style)}
-          />
-        ))}
-      </ChipGroup>
+      <MapStylePicker value={preference} onChange={chooseStyle} />
       <Section title={t('map.legend.title')}>
         <View>
           {LEGEND.map(appearance => (

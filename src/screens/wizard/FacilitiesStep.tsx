@@ -2,19 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
-import {
-  Chip,
-  ChipGroup,
-  Icon,
-  Section,
-  SegmentedControl,
-  Text,
-  type Segment,
-} from '../../components/common';
-import { HAZARDS, type Hazard } from '../../domain/hazards';
+import { Icon, Section, SegmentedControl, Text, type Segment } from '../../components/common';
 import { ACCOMMODATION_KEYS } from '../../domain/shelter';
 import { createThemedStyles, spacing } from '../../theme';
-import { ACCOMMODATION_ICONS, HAZARD_ICONS } from '../../theme/icons';
+import { ACCOMMODATION_ICONS } from '../../theme/icons';
+import { HazardField } from './HazardField';
 import { ShelterTextField } from './ShelterTextField';
 import { useShelterField } from './useShelterForm';
 
@@ -25,7 +17,6 @@ export function FacilitiesStep(): ReactNode {
   const { t } = useTranslation(['community', 'common']);
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
-  const hazards = useShelterField('hazards');
   const accommodation = useShelterField('accommodation');
   const answers: Segment<boolean | null>[] = [
     { value: true, label: t('common:answers.yes') },
@@ -33,28 +24,9 @@ export function FacilitiesStep(): ReactNode {
     { value: null, label: t('wizard.fields.unsure') },
   ];
 
-  function toggleHazard(hazard: Hazard): void {
-    const isSelected = hazards.value.includes(hazard);
-    hazards.onChange(
-      isSelected ? hazards.value.filter(value => value !== hazard) : [...hazards.value, hazard],
-    );
-  }
-
   return (
     <>
-      <Section title={t('wizard.fields.hazards')}>
-        <ChipGroup>
-          {HAZARDS.map(hazard => (
-            <Chip
-              key={hazard}
-              label={t(`common:hazards.${hazard}`)}
-              icon={HAZARD_ICONS[hazard]}
-              isSelected={hazards.value.includes(hazard)}
-              onPress={() => toggleHazard(hazard)}
-            />
-          ))}
-        </ChipGroup>
-      </Section>
+      <HazardField />
       <ShelterTextField
         name="capacity"
         label={t('wizard.fields.capacity')}
@@ -97,7 +69,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderBottomColor: colors.border,
   },
   label: {
-    minWidth: 146,
+    minWidth: 152,
     minHeight: 32,
     flexDirection: 'row',
     alignItems: 'center',

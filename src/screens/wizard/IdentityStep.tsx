@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Chip, ChipGroup, Section } from '../../components/common';
-import { FieldError } from '../../components/community/FieldError';
+import { Chip, ChipGroup, FieldError, Section } from '../../components/common';
 import { SHELTER_CATEGORIES } from '../../domain/shelter';
 import { SHELTER_LIMITS } from '../../domain/shelterForm';
 import { CATEGORY_ICONS } from '../../theme/icons';
@@ -18,7 +17,7 @@ export function IdentityStep(): ReactNode {
       <ShelterTextField
         name="name"
         label={t('wizard.fields.name')}
-        placeholder={t('wizard.fields.namePlaceholder')}
+        hint={t('wizard.fields.nameHint')}
         autoCapitalize="words"
       />
       <Section title={t('wizard.fields.category')}>

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { Button, Text } from '../../components/common';
-import { FieldError } from '../../components/community/FieldError';
+import { Button, FieldError, Text } from '../../components/common';
 import { PlaceSearch } from '../../components/maps/PlaceSearch';
 import { createRegion, type Coordinates, type MapRegion } from '../../domain/coordinates';
 import { useDeviceLocation } from '../../hooks/useDeviceLocation';

@@ -50,6 +50,21 @@ test('typed text is stored in the draft at once', async () => {
   expect(selectDraft(store.getState()).values.name).toBe('Test hall B');
 });
 
+test('the less common hazards appear on request', async () => {
+  await resumeDraft(2);
+  expect(screen.queryByRole('checkbox', { name: 'Radiation' })).toBeNull();
+
+  await pressButton('7 more');
+
+  expect(screen.getByRole('checkbox', { name: 'Radiation' })).toBeOnTheScreen();
+});
+
+test('a selected hazard is never collapsed', async () => {
+  await resumeDraft(2, { ...VALUES, hazards: ['radiation'] });
+
+  expect(await screen.findByRole('checkbox', { name: 'Radiation' })).toBeChecked();
+});
+
 test('items past the tenth are refused with the reason', async () => {
   const { store, services } = await resumeDraft(3);
   const items = Array.from({ length: 11 }, (_, index) => ({

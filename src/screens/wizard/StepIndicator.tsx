@@ -26,6 +26,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexDirection: 'row',
     gap: spacing.xs,
     paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
     paddingBottom: spacing.sm,
   },
   bar: { flex: 1, height: 4, borderRadius: radius.pill, backgroundColor: colors.border },

@@ -143,6 +143,7 @@ export function BulkCloseScreen(): ReactNode {
 const styles = StyleSheet.create({
   header: { gap: spacing.xs, paddingTop: spacing.sm },
   summary: {
+    marginRight: -spacing.md,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

@@ -44,7 +44,7 @@ export function OpenShelterRow({
       <View style={styles.text}>
         <Text variant="bodyStrong">{shelter.name}</Text>
         {shelter.address !== null && (
-          <Text variant="secondary" color="textSecondary" numberOfLines={1}>
+          <Text variant="secondary" color="textSecondary">
             {shelter.address}
           </Text>
         )}

@@ -1,14 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useGetQueuePagesInfiniteQuery, type QueueFilter } from '../../../api/moderationApi';
-import { Button, Chip, EmptyState, IconButton, Screen } from '../../../components/common';
+import { Button, ChipTabs, EmptyState, IconButton, Screen } from '../../../components/common';
 import { PagedList } from '../../../components/community/PagedList';
 import { useNow } from '../../../hooks/useNow';
 import { usePages } from '../../../hooks/usePages';
 import type { RootScreenProps } from '../../../navigation/types';
-import { spacing } from '../../../theme';
 import { QueueCard } from './QueueCard';
 
 const FILTERS: QueueFilter[] = ['all', 'reported', 'pending', 'hidden'];
@@ -23,25 +22,10 @@ export function ModerationQueueScreen({
   const pages = usePages(query);
   const counts = query.data?.pages[0]?.counts;
 
-  const filterChips = (
-    <View role="radiogroup" aria-label={t('queue.filterLabel')}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.filters}
-      >
-        {FILTERS.map(value => (
-          <Chip
-            key={value}
-            role="radio"
-            label={[t(`queue.filters.${value}`), counts?.[value]].filter(Boolean).join(' · ')}
-            isSelected={value === filter}
-            onPress={() => setFilter(value)}
-          />
-        ))}
-      </ScrollView>
-    </View>
-  );
+  const tabs = FILTERS.map(value => ({
+    value,
+    label: [t(`queue.filters.${value}`), counts?.[value]].filter(Boolean).join(' · '),
+  }));
 
   return (
     <Screen
@@ -64,7 +48,7 @@ export function ModerationQueueScreen({
         />
       }
     >
-      {filterChips}
+      <ChipTabs label={t('queue.filterLabel')} tabs={tabs} value={filter} onChange={setFilter} />
       <PagedList
         key={filter}
         pages={pages}
@@ -90,6 +74,5 @@ export function ModerationQueueScreen({
 }
 
 const styles = StyleSheet.create({
-  filters: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   footerButton: { flex: 1 },
 });

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../theme';
-import { Icon, Text } from '../common';
+import { Icon } from './Icon';
+import { Text } from './Text';
 
-/** The error of a control that is not a text field. */
+/** The validation error beside a control. */
 export function FieldError({ message }: { message: string | undefined }): ReactNode {
   if (message === undefined) {
     return null;
@@ -20,6 +20,6 @@ export function FieldError({ message }: { message: string | undefined }): ReactN
 }
 
 const styles = StyleSheet.create({
-  error: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  error: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   message: { flexShrink: 1 },
 });
