@@ -1,10 +1,10 @@
 import './styles.css';
 
 import { createRoot } from 'react-dom/client';
-import { Dimensions } from 'react-native';
 
 import { App } from '../../src/App';
 import { createBrowserServices } from '../services';
+import { setFontScale } from './fontScale';
 
 const services = createBrowserServices(window.previewOptions);
 const root = createRoot(document.getElementById('root')!);
@@ -15,12 +15,7 @@ function renderApp(): void {
 }
 
 window.previewControls = {
-  // Browsers have no system font scale, so `styles.css` enlarges the text.
-  setFontScale(fontScale) {
-    document.documentElement.style.setProperty('--font-scale', String(fontScale));
-    Dimensions.get('window').fontScale = fontScale;
-    renderApp();
-  },
+  setFontScale,
   setLanguage(language) {
     window.previewOptions.languageTags = [language];
     renderApp();

@@ -43,17 +43,35 @@ body > div[style*='safe-area-inset'] {
   }
 }
 
-/* The system font scale. As on a phone, it leaves icons, map markers and tab labels unchanged. */
-:is([dir='auto'], input, textarea):not(
+/* The system font scale. As on a phone, it leaves icons, map markers, tab labels and the text of
+   decorative badges unchanged. */
+[dir='auto']:not(
+  input,
+  textarea,
   [dir='auto'] *,
   [style*='MaterialDesignIcons'],
   [data-map] *,
-  [role='tab'] *
+  [role='tab'] *,
+  [aria-hidden='true'] > *,
+  [aria-hidden='true'] > * > *
 ) {
   zoom: var(--font-scale, 1);
 
-  /* A browser ignores `maxFontSizeMultiplier`, which the app sets on screen titles. */
-  &[role='heading'] {
+  /* A browser ignores `maxFontSizeMultiplier`. The app sets it on the header of the map's sheet and
+     on titles, but not on the 14px section headings or in dialogs. */
+  [aria-expanded] > &,
+  [aria-live] > &[style*='font-size: 28px'],
+  &:is(h1):not([style*='font-size: 14px'], [aria-modal] *) {
     zoom: min(var(--font-scale, 1), 1.5);
+  }
+}
+
+/* `zoom` would also enlarge the padding and the minimum height of a field. */
+input,
+textarea {
+  font-size: calc(16px * var(--font-scale, 1)) !important;
+
+  &[role='searchbox'] {
+    font-size: calc(16px * min(var(--font-scale, 1), 1.5)) !important;
   }
 }

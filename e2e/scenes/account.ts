@@ -1,4 +1,5 @@
 import { expect } from '../support/fixtures';
+import { holdNextRequest } from '../support/requests';
 import type { Scene } from '../support/scenes';
 import { launchSignedIn } from '../support/signIn';
 
@@ -10,9 +11,13 @@ export const scenes: Scene[] = [
     name: 'sign in',
     options: OPTIONS,
     async run({ page, device, capture }) {
-      await page.route('**/auth/methods', route => route.abort(), { times: 1 });
+      const firstRequest = holdNextRequest(page, '**/auth/methods');
       await device.launch(SETTINGS);
       await page.getByRole('button', { name: /^Sign in/ }).click();
+      const heldRequest = await firstRequest;
+      await capture('sign-in-loading');
+
+      await heldRequest.abort();
       await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
       await capture('sign-in-error');
 

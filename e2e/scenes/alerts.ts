@@ -66,6 +66,16 @@ export const scenes: Scene[] = [
       await device.openDeepLink('nearhaven://alerts/unknown');
       await expect(page.getByText('This alert is no longer available')).toBeVisible();
       await capture('detail-missing');
+
+      await page.route(`${stack.apiUrl}/alerts/*`, route => route.abort());
+      await page.route(`${stack.apiUrl}/alerts?*`, () => undefined);
+      await device.launch({ position: { lat: 35, lon: -90 }, initialUrl: 'nearhaven://alerts' });
+      await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+      await capture('loading');
+
+      await device.openDeepLink('nearhaven://alerts/unknown');
+      await expect(page.getByText("Can't load this alert")).toBeVisible();
+      await capture('detail-failed');
     },
   },
 ];

@@ -1,9 +1,8 @@
-import type { Route } from '@playwright/test';
-
 import { findShelterId } from '../../dev/stack/apiClient';
 import { addSampleContributions } from '../../dev/stack/sampleContributions';
 import { getButton, getVisibleText, openMyContributions } from '../support/community';
 import { expect } from '../support/fixtures';
+import { holdNextRequest } from '../support/requests';
 import type { Scene } from '../support/scenes';
 import { launchSignedIn } from '../support/signIn';
 
@@ -41,15 +40,17 @@ export const scenes: Scene[] = [
         await expect(getVisibleText(page, expectedText)).toBeVisible();
         await capture(`own-${section.toLowerCase()}`);
       }
+
+      await page.getByRole('radio', { name: 'Media' }).click();
+      await page.getByRole('button', { name: /^Edit, / }).click();
+      await capture('replace-media');
     },
   },
   {
     name: 'feed without content',
     options: { baseMap: 'blank', dataset: 'empty' },
     async run({ page, device, stack, capture }) {
-      const firstRequest = new Promise<Route>(
-        resolve => void page.route(`${stack.apiUrl}/feed*`, resolve, { times: 1 }),
-      );
+      const firstRequest = holdNextRequest(page, `${stack.apiUrl}/feed*`);
       await device.launch({ initialUrl: COMMUNITY_URL });
       const heldRequest = await firstRequest;
       await capture('feed-loading');
@@ -81,6 +82,10 @@ export const scenes: Scene[] = [
       await getButton(page, 'Delete').click();
       await capture('delete-confirmation');
       await getButton(page, 'Cancel').click();
+      await page.route(`${stack.apiUrl}/media/**`, route => route.abort());
+      await getButton(page, 'Next').click();
+      await expect(getButton(page, 'Retry')).toBeVisible();
+      await capture('viewer-failed');
       await getButton(page, 'Close').click();
 
       await getButton(page, 'Rate').click();
@@ -91,6 +96,8 @@ export const scenes: Scene[] = [
       await getButton(page, 'Report a problem').click();
       await page.getByRole('radio', { name: 'Wrong location' }).click();
       await capture('report');
+      await device.setOffline(true);
+      await capture('report-offline');
     },
   },
 ];

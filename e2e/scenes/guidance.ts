@@ -6,7 +6,6 @@ import type { Scene } from '../support/scenes';
 export const scenes: Scene[] = [
   {
     name: 'best match and trip',
-    options: { baseMap: 'blank' },
     async run({ page, device, stack, capture }) {
       await device.launch({ initialUrl: 'nearhaven://settings' });
       await page.getByRole('button', { name: /^Your needs/ }).click();
@@ -50,7 +49,6 @@ export const scenes: Scene[] = [
   },
   {
     name: 'plan',
-    options: { baseMap: 'blank' },
     async run({ page, device, capture }) {
       await device.launch();
       await savePlace(page, 'Home');
@@ -69,6 +67,10 @@ export const scenes: Scene[] = [
         .first()
         .click();
       await capture('plan-chooser');
+
+      await page.getByRole('button', { name: 'Close', exact: true }).click();
+      await device.setOffline(true);
+      await capture('plan-offline');
     },
   },
 ];

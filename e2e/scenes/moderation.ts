@@ -117,6 +117,10 @@ export const scenes: Scene[] = [
       await expect(page.getByText('No shelters are open')).toBeVisible();
       await capture('bulk-close-empty');
       await getButton(page, 'Back').click();
+      await getButton(page, 'Moderation log').click();
+      await expect(page.getByText('No actions yet')).toBeVisible();
+      await capture('log-empty');
+      await getButton(page, 'Back').click();
       await device.setOffline(true);
       await capture('queue-offline');
       await stack.query('DELETE FROM sessions');

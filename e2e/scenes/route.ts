@@ -49,6 +49,8 @@ export const scenes: Scene[] = [
   },
   {
     name: 'loading, failed and offline',
+    // Drawing the vector map in every variant outlasts the request's timeout.
+    options: { baseMap: 'blank' },
     async run({ page, device, stack, capture }) {
       await launchShelterDetail(device, stack);
       let failRequests = (): void => {};

@@ -9,6 +9,7 @@ import {
 } from '../support/shelters';
 
 const OPEN_SHELTER = 'Bayview Community Center';
+const UNKNOWN_SHELTER_LINK = 'nearhaven://shelters/00000000-0000-4000-8000-000000000000';
 const LONGEST_NAME =
   'North Sample Bay Regional Vocational and Technical Education Campus, Building C';
 
@@ -30,11 +31,13 @@ export const scenes: Scene[] = [
       await device.restart();
       await expect(getShelterRow(page, OPEN_SHELTER)).toBeVisible();
       await capture('offline');
+      await getShelterRow(page, OPEN_SHELTER).click();
+      await expect(page.getByRole('heading', { name: OPEN_SHELTER })).toBeVisible();
+      await capture('detail-offline');
     },
   },
   {
     name: 'sheets',
-    options: { baseMap: 'blank' },
     async run({ page, device, capture }) {
       await device.launch();
       await page.getByRole('button', { name: 'Map style' }).click();
@@ -61,26 +64,34 @@ export const scenes: Scene[] = [
       await device.launch({ position: { lat: 31.2, lon: -88.74 } });
       await expect(page.getByText('Nearest shelters are far away.')).toBeVisible();
       await capture('far-away');
+      await device.launch({ baseMap: 'failing' });
+      await expect(page.getByText("The map couldn't load.")).toBeVisible();
+      await capture('map-failed');
     },
   },
   {
     name: 'failures',
     options: { dataset: 'empty', baseMap: 'blank' },
     async run({ page, device, stack, capture }) {
-      const sheltersUrl = `${stack.apiUrl}/shelters**`;
+      const sheltersUrl = `${stack.apiUrl}/shelters{*,/**}`;
       await page.route(sheltersUrl, route => route.abort());
       await device.launch();
       await expect(page.getByText("Couldn't load shelters.")).toBeVisible();
       await capture('request-failed');
+      await device.openDeepLink(UNKNOWN_SHELTER_LINK);
+      await expect(page.getByText("Couldn't load this shelter.")).toBeVisible();
+      await capture('detail-failed');
       await page.route(sheltersUrl, () => {});
       await device.restart();
       await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
       await capture('loading');
+      await device.openDeepLink(UNKNOWN_SHELTER_LINK);
+      await capture('detail-loading');
       await page.unroute(sheltersUrl);
       await device.restart();
       await expect(page.getByText('No shelters nearby yet – add one.')).toBeVisible();
       await capture('empty');
-      await device.openDeepLink('nearhaven://shelters/00000000-0000-4000-8000-000000000000');
+      await device.openDeepLink(UNKNOWN_SHELTER_LINK);
       await expect(page.getByText('This shelter is no longer listed.')).toBeVisible();
       await capture('detail-not-found');
     },

@@ -27,8 +27,9 @@ export const scenes: Scene[] = [
 
       await page.getByRole('button', { name: 'Back' }).click();
       await capture('home');
+      await device.setOffline(true);
       await page.getByRole('button', { name: /^Flood,/ }).click();
-      await capture('article');
+      await capture('article-offline');
     },
   },
 ];
