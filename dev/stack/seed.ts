@@ -34,6 +34,13 @@ async function importSampleTown(installation: Installation): Promise<void> {
   const shelterPath = path.join(installation.dataDirectory, 'sample-shelters.json');
   await writeFile(shelterPath, JSON.stringify(createSampleTown().shelters.map(createImportRow)));
   await runServerCommand(installation, ['import-shelters', shelterPath, '--source', SAMPLE_SOURCE]);
+  // The importer puts a row without an operating status on standby, which only a registry can claim.
+  await queryDatabase(
+    installation.databaseUrl,
+    `UPDATE shelters SET operating_status = 'unknown', operating_status_source = NULL,
+       operating_status_confirmed_at = NULL WHERE source = $1 AND status <> 'verified'`,
+    [SAMPLE_SOURCE],
+  );
   await confirmSampleShelters(installation.databaseUrl);
 
   const roadPath = path.join(installation.dataDirectory, 'sample-roads.osm.pbf');
