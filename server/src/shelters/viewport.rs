@@ -11,6 +11,12 @@ use crate::error::{ApiError, ApiResult};
 const MAX_CELLS_PER_SIDE: f64 = 10.0;
 /// Cells of about 2 m.
 const MAX_GRID_LEVEL: f64 = 24.0;
+const WORLD: Bounds = Bounds {
+    south: -90.0,
+    west: -180.0,
+    north: 90.0,
+    east: 180.0,
+};
 
 #[derive(Debug, Deserialize, IntoParams, Validate)]
 #[into_params(parameter_in = Query)]
@@ -47,6 +53,14 @@ impl Bounds {
                 ..self
             },
         ]
+    }
+
+    pub fn contains(self, lat: f64, lon: f64) -> bool {
+        (self.south..=self.north).contains(&lat)
+            && self
+                .split_at_antimeridian()
+                .iter()
+                .any(|area| (area.west..=area.east).contains(&lon))
     }
 }
 
@@ -88,6 +102,15 @@ impl CellRange {
         let level = (360.0 * MAX_CELLS_PER_SIDE / span)
             .log2()
             .min(MAX_GRID_LEVEL) as i32;
+        Self::from_bounds_at_level(bounds, level)
+    }
+
+    /// Every cell of the same size.
+    pub fn widen_to_world(self) -> Self {
+        Self::from_bounds_at_level(WORLD, self.level)
+    }
+
+    fn from_bounds_at_level(bounds: Bounds, level: i32) -> Self {
         let get_index = |degrees: f64| (degrees / get_cell_size(level)).floor() as i32;
         Self {
             level,
@@ -95,7 +118,7 @@ impl CellRange {
             west: get_index(bounds.west),
             north: get_index(bounds.north),
             east: get_index(bounds.east),
-            crosses_antimeridian,
+            crosses_antimeridian: bounds.west > bounds.east,
         }
     }
 
@@ -133,13 +156,6 @@ mod tests {
 
     use super::*;
 
-    fn contains_longitude(bounds: Bounds, lon: f64) -> bool {
-        bounds
-            .split_at_antimeridian()
-            .iter()
-            .any(|area| (area.west..=area.east).contains(&lon))
-    }
-
     proptest! {
         #![proptest_config(ProptestConfig { rng_seed: RngSeed::Fixed(22), ..ProptestConfig::default() })]
 
@@ -151,7 +167,7 @@ mod tests {
             let viewport = Bounds { south, west, north, east };
             let covered = CellRange::from_bounds(viewport).to_bounds();
             prop_assert!(covered.south <= south && covered.north >= north);
-            prop_assert!(!contains_longitude(viewport, lon) || contains_longitude(covered, lon));
+            prop_assert!(!viewport.contains(0.0, lon) || covered.contains(0.0, lon));
         }
     }
 }

@@ -89,6 +89,19 @@ async fn clusters_count_every_shelter_at_any_zoom() {
 }
 
 #[tokio::test]
+async fn a_wide_viewport_has_no_markers_from_outside_it() {
+    let app = TestApp::spawn().await;
+    insert_crowded_area(&app).await;
+    insert_shelters_at(&app.pool, &[(21.3, -157.8), (21.4, -157.9), (61.2, -149.9)]).await;
+
+    let markers = get_markers(&app, "south=24&west=-125&north=50&east=-66").await;
+
+    assert_eq!(markers["pins"], json!([]));
+    assert_eq!(markers["clusters"].as_array().unwrap().len(), 1);
+    assert_eq!(markers["clusters"][0]["count"], 400);
+}
+
+#[tokio::test]
 async fn an_isolated_shelter_is_a_pin_beside_clusters_until_it_is_hidden() {
     let app = TestApp::spawn().await;
     insert_crowded_area(&app).await;
