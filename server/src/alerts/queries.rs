@@ -63,7 +63,7 @@ pub async fn find_alert_detail(pool: &PgPool, id: &str) -> sqlx::Result<Option<A
     let active_id = sqlx::query_scalar!(
         r#"SELECT active.id AS "id!"
            FROM alerts requested
-           JOIN active_alerts active ON requested.id = ANY (active.reference_ids) OR (
+           JOIN active_alerts active ON active.reference_ids @> ARRAY[requested.id] OR (
                active.event_id = requested.event_id
                AND active.sent_at >= requested.sent_at
                AND (active.zone_keys && requested.zone_keys OR requested.zone_keys = '{}')
