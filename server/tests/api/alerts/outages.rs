@@ -8,7 +8,7 @@ use super::fixtures::*;
 use super::scenario::{Scenario, create_deployment, get_alert_list, query_count, set_alerts};
 use crate::support::nws::build_feed_response;
 use crate::support::socket::TestSocket;
-use crate::support::{ApiClient, Deployment, TestApp, wait_for, wait_until};
+use crate::support::{ApiClient, Deployment, TestApp, find_free_address, wait_for, wait_until};
 
 async fn wait_for_list(client: &ApiClient, is_stale: bool) -> Value {
     wait_for("the expected staleness", async || {
@@ -175,10 +175,7 @@ async fn sockets_are_told_when_an_outage_begins_and_when_it_ends() {
 
 #[tokio::test]
 async fn one_malformed_alert_in_600_is_logged_and_counted_and_the_rest_are_stored() {
-    let metrics_address = std::net::TcpListener::bind("127.0.0.1:0")
-        .unwrap()
-        .local_addr()
-        .unwrap();
+    let metrics_address = find_free_address();
     let (deployment, nws) =
         create_deployment(&[("METRICS_BIND_ADDRESS", &metrics_address.to_string())]).await;
     let mut alerts: Vec<_> = (0..599)

@@ -1,5 +1,6 @@
 //! A server that polls an NWS stand-in every second.
 
+use chrono::{DateTime, Utc};
 use serde_json::Value;
 use sqlx::PgPool;
 
@@ -31,7 +32,7 @@ impl Scenario {
         self.wait_for_poll().await;
     }
 
-    /// Waits until the next poll is stored and its zones and deliveries are complete.
+    /// Waits until the next poll is served and its zones and deliveries are complete.
     pub async fn wait_for_poll(&self) {
         let poll_index = self.nws.lock_state().poll_times.len();
         let polled_at = wait_for("a poll", async || {
@@ -49,6 +50,12 @@ impl Scenario {
             .fetch_one(&self.app.pool)
             .await
             .unwrap()
+        })
+        .await;
+        // The server learns of its own commit by an event, which arrives later.
+        wait_until("the poll to be served", async || {
+            let checked_at = get_alert_list(&self.app, DALLAS).await["checkedAt"].take();
+            serde_json::from_value::<Option<DateTime<Utc>>>(checked_at).unwrap() >= Some(polled_at)
         })
         .await;
     }

@@ -8,7 +8,7 @@ use tokio::process::Command;
 use super::fixture::{MediaFixture, download_file};
 use super::mp4::Mp4;
 use crate::support::media::{create_jpeg, create_upload_form, prepare_upload, upload_image};
-use crate::support::{ApiClient, RequestExt, wait_until};
+use crate::support::{ApiClient, RequestExt, find_free_address, wait_until};
 
 const MEGABYTE: usize = 1024 * 1024;
 
@@ -182,10 +182,7 @@ async fn an_unwritable_media_directory_refuses_uploads_until_it_is_repaired() {
 #[tokio::test]
 async fn a_full_disk_refuses_the_upload_and_keeps_serving() {
     let fixture = MediaFixture::create(&[]).await;
-    let address = std::net::TcpListener::bind("127.0.0.1:0")
-        .unwrap()
-        .local_addr()
-        .unwrap();
+    let address = find_free_address();
     let _server = Command::new("sh")
         .args([
             "-c",

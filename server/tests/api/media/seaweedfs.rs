@@ -1,6 +1,5 @@
 //! A real S3 server on loopback: SeaweedFS, started as `weed` from `PATH`.
 
-use std::net::TcpListener;
 use std::process::{Child, Command, Stdio};
 use std::sync::{Arc, Weak};
 
@@ -9,7 +8,7 @@ use serde_json::json;
 use tempfile::TempDir;
 use uuid::Uuid;
 
-use crate::support::wait_until;
+use crate::support::{find_free_address, wait_until};
 
 pub const ACCESS_KEY_ID: &str = "test-access-key";
 pub const SECRET_ACCESS_KEY: &str = "test-secret-key";
@@ -49,9 +48,7 @@ impl SeaweedFs {
             "filer.port",
             "filer.port.grpc",
         ];
-        let ports = port_flags
-            .map(|_| TcpListener::bind("127.0.0.1:0").unwrap())
-            .map(|listener| listener.local_addr().unwrap().port());
+        let ports = port_flags.map(|_| find_free_address().port());
         let process = Command::new("weed")
             .args([
                 "server",

@@ -1,20 +1,19 @@
 //! A request that stays in progress, because its body is withheld.
 
 use std::net::SocketAddr;
-use std::time::Duration;
 
 use tokio::io::{AsyncBufReadExt, AsyncWriteExt, BufReader};
 use tokio::net::TcpStream;
 
 const BODY: &str = r#"{"ids":[]}"#;
-/// The server sends `100 Continue` just before it calls the middleware.
-const DISPATCH_DELAY: Duration = Duration::from_millis(500);
 
 pub struct StalledRequest {
     stream: BufReader<TcpStream>,
 }
 
 impl StalledRequest {
+    /// Returns once the request holds its permit: Actix polls the middleware before it flushes
+    /// `100 Continue`.
     pub async fn start(address: SocketAddr) -> Self {
         let head = format!(
             "POST /push/acknowledgements HTTP/1.1\r\nHost: localhost\r\nX-Device-Token: {}\r\n\
@@ -27,7 +26,6 @@ impl StalledRequest {
         };
         request.stream.write_all(head.as_bytes()).await.unwrap();
         assert_eq!(request.read_status().await, 100);
-        tokio::time::sleep(DISPATCH_DELAY).await;
         request
     }
 
