@@ -1,3 +1,4 @@
+mod cache;
 pub mod fixtures;
 mod lifecycle;
 mod matching;

@@ -8,6 +8,14 @@ async fn spawn_saturated_app() -> (TestApp, StalledRequest) {
     (app, request)
 }
 
+async fn assert_priority_reads_succeed(app: &TestApp) {
+    for path in ["/shelters", "/alerts"] {
+        app.get(&format!("{path}?lat=29.76&lon=-95.37"))
+            .expect_status(200)
+            .await;
+    }
+}
+
 #[tokio::test]
 async fn saturated_server_answers_503_with_retry_after() {
     let (app, _request) = spawn_saturated_app().await;
@@ -19,12 +27,10 @@ async fn saturated_server_answers_503_with_retry_after() {
 }
 
 #[tokio::test]
-async fn saturated_server_still_answers_nearest_shelter_reads() {
+async fn saturated_server_still_answers_nearest_shelter_and_alert_reads() {
     let (app, _request) = spawn_saturated_app().await;
 
-    app.get("/shelters?lat=29.76&lon=-95.37")
-        .expect_status(200)
-        .await;
+    assert_priority_reads_succeed(&app).await;
 }
 
 #[tokio::test]
@@ -40,7 +46,7 @@ async fn disconnected_client_releases_its_permit() {
 }
 
 #[tokio::test]
-async fn exhausted_request_and_job_pools_leave_nearest_shelter_reads_available() {
+async fn exhausted_request_and_job_pools_leave_nearest_shelter_and_alert_reads_available() {
     let app = TestApp::spawn().await;
     let mut held_connections = Vec::new();
     for pool in [&app.context.pools.requests, &app.context.pools.jobs] {
@@ -49,7 +55,5 @@ async fn exhausted_request_and_job_pools_leave_nearest_shelter_reads_available()
         }
     }
 
-    app.get("/shelters?lat=29.76&lon=-95.37")
-        .expect_status(200)
-        .await;
+    assert_priority_reads_succeed(&app).await;
 }

@@ -6,6 +6,7 @@ mod pbf;
 mod real_data;
 mod requests;
 mod routes;
+mod saturation;
 mod traffic;
 mod turn_restrictions;
 mod warning_areas;
