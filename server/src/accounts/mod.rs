@@ -20,7 +20,7 @@ use utoipa_actix_web::service_config::ServiceConfig;
 pub use config::AccountsConfig;
 pub use errors::sign_in_required;
 pub use extractors::{CurrentUser, Moderator, OptionalUser};
-pub use model::{Account, Role};
+pub use model::Role;
 pub use service::AccountService;
 pub use set_role::{SetRoleArgs, run_set_role};
 pub use tokens::{SESSION_AUDIENCE, TokenSigner};

@@ -13,7 +13,7 @@ use sqlx::PgPool;
 use super::ingest::store_messages;
 use super::nws::NwsClient;
 
-/// A person is waiting for the answer, so this is far shorter than the poll's timeout.
+/// A request is waiting for the answer, so this is far shorter than the poll's timeout.
 const TIMEOUT: Duration = Duration::from_secs(3);
 const MAX_CACHE_ENTRY_COUNT: u64 = 10_000;
 /// Keeps the load on a struggling NWS independent of the number of users.

@@ -1,6 +1,7 @@
 //! Row locks and visibility checks. A write locks its shelter before it touches the shelter's
 //! ratings or reports, which serializes the writes to one shelter and fixes the lock order.
 
+use chrono::{DateTime, Utc};
 use sqlx::{PgConnection, PgPool};
 use uuid::Uuid;
 
@@ -18,6 +19,7 @@ pub struct LockedShelter {
     pub status: ShelterStatus,
     pub restored_status: ShelterStatus,
     pub review_version: i32,
+    pub updated_at: DateTime<Utc>,
     /// Reports hid or disputed the shelter, and no moderator has reviewed it since.
     pub is_flagged: bool,
     pub is_open_in_feed: bool,
@@ -37,7 +39,7 @@ pub async fn lock_shelter(
     sqlx::query_as!(
         LockedShelter,
         r#"SELECT id, name, owner_id, status AS "status: _", restored_status AS "restored_status: _",
-               review_version, flagged_at IS NOT NULL AS "is_flagged!",
+               review_version, updated_at, flagged_at IS NOT NULL AS "is_flagged!",
                coalesce(feed_open_at > now() - interval '24 hours', false) AS "is_open_in_feed!"
            FROM shelters WHERE id = $1 FOR NO KEY UPDATE"#,
         shelter_id,

@@ -5,7 +5,6 @@ mod blocks;
 pub mod errors;
 mod locked_shelter;
 mod own;
-mod page;
 mod quota;
 mod shelters;
 pub mod text;
@@ -17,7 +16,6 @@ pub use locked_shelter::{
     LockedShelter, ensure_shelter_visible, increment_review_version, is_visible,
     lock_public_shelter, lock_shelter, lock_visible_shelter,
 };
-pub use page::{PageQuery, SortKey, take_next_cursor};
 pub use quota::{QuotaKind, consume_quota};
 pub use shelters::{NearbyShelter, find_nearby_shelters};
 

@@ -5,10 +5,10 @@ use uuid::Uuid;
 use super::model::{FeedItemKind, FeedPage};
 use super::queries;
 use crate::accounts::OptionalUser;
-use crate::contributions::{PageQuery, SortKey, take_next_cursor};
 use crate::error::ApiResult;
 use crate::extract::ValidQuery;
 use crate::media::MediaService;
+use crate::pagination::{PageQuery, SortKey, take_next_cursor};
 
 /// Lists community shelters, media and ratings, newest first.
 #[utoipa::path(

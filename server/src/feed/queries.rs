@@ -2,8 +2,9 @@ use sqlx::PgPool;
 use uuid::Uuid;
 
 use super::model::{FeedItem, FeedItemKind, FeedRating, FeedShelter};
-use crate::contributions::{Author, PageQuery, SortKey};
+use crate::contributions::Author;
 use crate::error::ApiResult;
+use crate::pagination::{PageQuery, SortKey};
 use crate::shelters::model::{Category, ShelterStatus};
 
 /// Returns items without their `media`. Leaves out hidden shelters, suspended authors and authors

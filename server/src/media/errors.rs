@@ -41,7 +41,9 @@ pub fn idempotency_key_reused() -> ApiError {
 }
 
 pub fn too_many_media_items() -> ApiError {
-    let detail = format!("uploadSessionId already has {MAX_ITEMS_PER_UPLOAD_SESSION} items");
+    let detail = format!(
+        "the upload session has {MAX_ITEMS_PER_UPLOAD_SESSION} items; send a new uploadSessionId"
+    );
     ApiError::new(
         StatusCode::UNPROCESSABLE_ENTITY,
         "too_many_media_items",

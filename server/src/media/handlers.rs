@@ -1,23 +1,22 @@
 //! Listing and deleting media.
 
 use actix_web::{HttpResponse, delete, get, web};
-use chrono::{DateTime, Utc};
 use serde::{Deserialize, Serialize};
 use utoipa::{IntoParams, ToSchema};
 use uuid::Uuid;
 use validator::Validate;
 
 use super::model::MediaItem;
-use super::queries::{self, SortKey};
-use super::{MediaService, errors};
+use super::{MediaService, errors, queries};
 use crate::accounts::{CurrentUser, OptionalUser};
 use crate::contributions::ensure_shelter_visible;
 use crate::error::{ApiError, ApiResult};
 use crate::extract::ValidQuery;
-use crate::pagination::{decode_cursor, encode_cursor};
+use crate::pagination::{PageQuery, SortKey, take_next_cursor};
 
 const DEFAULT_PAGE_SIZE: u8 = 30;
 
+/// A [`PageQuery`] whose default `limit` is larger.
 #[derive(Deserialize, Validate, IntoParams)]
 #[into_params(parameter_in = Query)]
 pub struct MediaPageQuery {
@@ -25,6 +24,15 @@ pub struct MediaPageQuery {
     #[validate(range(min = 1, max = 100))]
     #[param(minimum = 1, maximum = 100, default = 30)]
     limit: Option<u8>,
+}
+
+impl From<MediaPageQuery> for PageQuery {
+    fn from(query: MediaPageQuery) -> Self {
+        Self {
+            cursor: query.cursor,
+            limit: query.limit.or(Some(DEFAULT_PAGE_SIZE)),
+        }
+    }
 }
 
 #[derive(Serialize, ToSchema)]
@@ -49,28 +57,16 @@ pub async fn list_shelter_media(
     OptionalUser(viewer): OptionalUser,
     service: web::Data<MediaService>,
 ) -> ApiResult<web::Json<MediaPage>> {
-    let before = query.cursor.as_deref().map(parse_cursor).transpose()?;
     ensure_shelter_visible(&service.pool, *id, viewer.as_ref()).await?;
-    let page_size = usize::from(query.limit.unwrap_or(DEFAULT_PAGE_SIZE));
+    let page = PageQuery::from(query);
     let viewer_id = viewer.map(|user| user.id);
-    let keys = queries::list_sort_keys(&service.pool, *id, viewer_id, before, page_size as i64 + 1)
-        .await?;
-    let next_cursor = (keys.len() > page_size).then(|| encode_cursor(&keys[page_size - 1]));
-    let ids: Vec<Uuid> = keys.iter().take(page_size).map(|(_, id)| *id).collect();
+    let mut keys = queries::list_sort_keys(&service.pool, *id, viewer_id, &page).await?;
+    let next_cursor = take_next_cursor(&page, &mut keys, |key| *key);
+    let ids: Vec<Uuid> = keys.iter().map(|SortKey(_, id)| *id).collect();
     Ok(web::Json(MediaPage {
         items: service.find_media_by_ids(&ids).await?,
         next_cursor,
     }))
-}
-
-fn parse_cursor(cursor: &str) -> ApiResult<(DateTime<Utc>, Uuid)> {
-    let (microseconds, id): SortKey = decode_cursor(cursor)?;
-    let created_at = DateTime::from_timestamp_micros(microseconds)
-        .filter(|time| *time >= DateTime::UNIX_EPOCH)
-        .ok_or_else(|| {
-            ApiError::invalid_field("cursor", "the time in the cursor is out of range")
-        })?;
-    Ok((created_at, id))
 }
 
 /// Delete a media item as its uploader. Moderators use the audited operation under `/moderation`.

@@ -10,3 +10,5 @@ pub const MAX_IMAGE_SIDE: u32 = 2048;
 /// The longest side of a thumbnail, in pixels.
 pub const MAX_THUMBNAIL_SIDE: u32 = 480;
 pub const MAX_ITEMS_PER_UPLOAD_SESSION: i64 = 10;
+/// An account's uploads to one shelter that name no session form one over this period.
+pub const IMPLICIT_SESSION_MINUTES: i32 = 10;

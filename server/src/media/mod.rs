@@ -20,8 +20,7 @@ mod video;
 use utoipa_actix_web::service_config::ServiceConfig;
 
 pub use config::MediaConfig;
-pub use errors::media_not_found;
-pub use model::{MediaItem, MediaKind};
+pub use model::MediaItem;
 pub use service::MediaService;
 
 pub fn register_routes(routes: &mut ServiceConfig) {

@@ -4,6 +4,8 @@ use sqlx::PgPool;
 use uuid::Uuid;
 
 use super::model::{MediaKind, MediaRow};
+use crate::error::ApiResult;
+use crate::pagination::{PageQuery, SortKey};
 
 /// Returns the rows in the order of `ids`, skipping ids that do not exist.
 pub async fn find_rows(pool: &PgPool, ids: &[Uuid]) -> sqlx::Result<Vec<MediaRow>> {
@@ -25,33 +27,27 @@ pub async fn find_row(pool: &PgPool, id: Uuid) -> sqlx::Result<Option<MediaRow>>
     Ok(find_rows(pool, &[id]).await?.pop())
 }
 
-/// The sort key of a list: `created_at` in microseconds since 1970, then the id.
-pub type SortKey = (i64, Uuid);
-
 /// Lists sort keys from newest to oldest, without the media of users whom `viewer_id` blocked.
 pub async fn list_sort_keys(
     pool: &PgPool,
     shelter_id: Uuid,
     viewer_id: Option<Uuid>,
-    before: Option<(chrono::DateTime<chrono::Utc>, Uuid)>,
-    limit: i64,
-) -> sqlx::Result<Vec<SortKey>> {
-    let (before_time, before_id) = before.unzip();
-    sqlx::query!(
+    page: &PageQuery,
+) -> ApiResult<Vec<SortKey>> {
+    let SortKey(before_time, before_id) = page.decode_upper_bound()?;
+    let rows = sqlx::query!(
         "SELECT id, created_at FROM media
-         WHERE shelter_id = $1
-           AND (created_at, id) < (coalesce($2::timestamptz, 'infinity'), $3::uuid)
+         WHERE shelter_id = $1 AND (created_at, id) < ($2, $3)
            AND NOT EXISTS (SELECT FROM blocks WHERE blocker_id = $4 AND blocked_id = media.owner_id)
          ORDER BY created_at DESC, id DESC LIMIT $5",
         shelter_id,
         before_time,
         before_id,
         viewer_id,
-        limit,
+        page.get_row_limit(),
     )
-    .map(|row| (row.created_at.timestamp_micros(), row.id))
-    .fetch_all(pool)
-    .await
+    .map(|row| SortKey(row.created_at, row.id));
+    Ok(rows.fetch_all(pool).await?)
 }
 
 /// A trigger lists the row's files as orphaned.

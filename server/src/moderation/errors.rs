@@ -3,7 +3,7 @@ use uuid::Uuid;
 
 use crate::error::ApiError;
 
-/// The item changed after the moderator loaded it, or no longer admits the action.
+/// The item changed after the caller loaded it, or no longer admits the action.
 pub fn review_conflict(detail: String) -> ApiError {
     ApiError::new(StatusCode::CONFLICT, "review_conflict", detail)
 }

@@ -8,6 +8,7 @@ mod queue;
 
 use utoipa_actix_web::service_config::ServiceConfig;
 
+pub use errors::review_conflict;
 pub use log::{LogEntry, ModerationAction, mail_moderators, record_action};
 
 pub fn register_routes(routes: &mut ServiceConfig) {

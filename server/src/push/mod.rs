@@ -1,6 +1,7 @@
 //! Push without a vendor: anonymous registrations and durable deliveries.
 
 mod deliveries;
+mod destinations;
 mod device_token;
 mod dispatcher;
 mod errors;
@@ -14,6 +15,7 @@ use serde::{Deserialize, Serialize};
 use utoipa_actix_web::service_config::ServiceConfig;
 
 pub use deliveries::{Acknowledgement, MAX_ACKNOWLEDGEMENT_COUNT, acknowledge_deliveries};
+pub use destinations::redirect_destinations;
 pub use device_token::DeviceToken;
 pub use dispatcher::{DeliveryTransport, Dispatcher};
 pub use jobs::start_jobs;

@@ -29,7 +29,8 @@ pub struct PushRegistration {
     #[validate(length(max = 5))]
     #[schema(max_items = 5)]
     pub saved_places: Vec<PushPlace>,
-    /// The shelter that the user is travelling to.
+    /// The shelter that the user is travelling to. The id of a merged shelter is replaced by the
+    /// id of the shelter that remains.
     #[schema(required)]
     pub destination_shelter_id: Option<Uuid>,
 }

@@ -3,8 +3,8 @@
 use itertools::Itertools;
 use sqlx::types::Json;
 use sqlx::{PgConnection, PgPool};
-use uuid::Uuid;
 
+use super::destinations::update_destination;
 use super::device_token::DeviceToken;
 use super::model::{PushPlace, PushRegistration};
 use crate::shelters::model::Hazard;
@@ -77,14 +77,13 @@ pub async fn save_registration(
     .await?;
 
     replace_places(&mut transaction, stored.id, registration).await?;
-    if stored.destination_shelter_id != registration.destination_shelter_id {
-        change_destination(
-            &mut transaction,
-            stored.id,
-            registration.destination_shelter_id,
-        )
-        .await?;
-    }
+    update_destination(
+        &mut transaction,
+        stored.id,
+        stored.destination_shelter_id,
+        registration.destination_shelter_id,
+    )
+    .await?;
     transaction.commit().await?;
     Ok(stored.id)
 }
@@ -117,41 +116,6 @@ async fn replace_places(
     )
     .execute(transaction)
     .await?;
-    Ok(())
-}
-
-/// Drops undelivered deliveries about the previous destination. The device may have chosen the new one from
-/// cached data, so an existing problem is reported at once.
-async fn change_destination(
-    transaction: &mut PgConnection,
-    registration_id: RegistrationId,
-    shelter_id: Option<Uuid>,
-) -> sqlx::Result<()> {
-    sqlx::query!(
-        "WITH dropped AS (
-             DELETE FROM push_deliveries
-             WHERE registration_id = $1 AND acknowledged_at IS NULL AND kind = 'destination'
-         )
-         UPDATE push_registrations SET destination_shelter_id = $2, destination_chosen_at = now() WHERE id = $1",
-        registration_id,
-        shelter_id,
-    )
-    .execute(&mut *transaction)
-    .await?;
-
-    if let Some(shelter_id) = shelter_id {
-        // FOR SHARE orders this against a concurrent status change, whose trigger then sees the row.
-        sqlx::query!(
-            "SELECT report_destination_problem(
-                 ARRAY[$1::bigint],
-                 get_destination_problem((SELECT shelters FROM shelters WHERE id = $2 FOR SHARE))
-             )",
-            registration_id,
-            shelter_id,
-        )
-        .execute(transaction)
-        .await?;
-    }
     Ok(())
 }
 

@@ -7,11 +7,11 @@ use super::model::{RatingInput, RatingPage, SavedRating};
 use super::queries;
 use crate::accounts::{CurrentUser, OptionalUser};
 use crate::contributions::{
-    PageQuery, QuotaKind, SortKey, consume_quota, ensure_shelter_visible, lock_public_shelter,
-    lock_shelter, take_next_cursor,
+    QuotaKind, consume_quota, ensure_shelter_visible, lock_public_shelter, lock_shelter,
 };
 use crate::error::{ApiError, ApiResult};
 use crate::extract::{ValidJson, ValidQuery};
+use crate::pagination::{PageQuery, SortKey, take_next_cursor};
 
 /// Lists a shelter's ratings, newest first.
 #[utoipa::path(

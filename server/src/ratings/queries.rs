@@ -2,8 +2,8 @@ use sqlx::{PgConnection, PgPool};
 use uuid::Uuid;
 
 use super::model::{Rating, RatingInput, SavedRating};
-use crate::contributions::{PageQuery, SortKey};
 use crate::error::ApiResult;
+use crate::pagination::{PageQuery, SortKey};
 
 /// Leaves out the ratings of suspended users and of users that `viewer_id` has blocked.
 pub async fn list_ratings(

@@ -7,10 +7,10 @@ use super::model::{
 };
 use super::queries;
 use crate::accounts::CurrentUser;
-use crate::contributions::{PageQuery, SortKey, take_next_cursor};
 use crate::error::ApiResult;
 use crate::extract::ValidQuery;
 use crate::media::MediaService;
+use crate::pagination::{PageQuery, SortKey, take_next_cursor};
 
 /// Lists the caller's shelters, including hidden ones.
 #[utoipa::path(

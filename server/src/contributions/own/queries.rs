@@ -3,8 +3,8 @@ use sqlx::PgPool;
 use uuid::Uuid;
 
 use super::model::{OwnNotice, OwnRating, OwnReport, OwnShelter};
-use crate::contributions::{PageQuery, SortKey};
 use crate::error::ApiResult;
+use crate::pagination::{PageQuery, SortKey};
 use crate::shelters::model::ShelterStatus;
 
 pub struct OwnMediaRow {

@@ -6,7 +6,7 @@ use uuid::Uuid;
 use validator::Validate;
 
 use super::duplicates::{NearbyShelter, find_duplicates};
-use super::edit::{save_correction, save_owner_edit};
+use super::edit::{save_owner_edit, save_patch};
 use super::fields::{NewShelter, ShelterFields};
 use super::patch::ShelterPatch;
 use super::queries;
@@ -140,32 +140,16 @@ pub async fn update_shelter(
     pool: web::Data<PgPool>,
     user: CurrentUser,
     id: web::Path<Uuid>,
-    ValidJson(mut patch): ValidJson<ShelterPatch>,
+    ValidJson(patch): ValidJson<ShelterPatch>,
 ) -> ApiResult<web::Json<SavedShelter>> {
     let mut transaction = pool.begin().await?;
     let shelter = lock_visible_shelter(&mut transaction, *id, &user).await?;
-    let current = queries::get_fields(&mut transaction, shelter.id).await?;
-    let reason = patch.reason.take();
-    let edited = patch.apply_to(current.clone());
-
-    let status = if shelter.is_owned_by(&user) {
-        save_owner_edit(&mut transaction, &shelter, &current, &edited).await?
-    } else if user.is_moderator() {
-        save_correction(
-            &mut transaction,
-            &shelter,
-            &current,
-            &edited,
-            &user,
-            reason.as_deref(),
-        )
-        .await?;
-        shelter.status
-    } else {
+    if !shelter.is_owned_by(&user) && !user.is_moderator() {
         return Err(ApiError::forbidden(format!(
             "only the owner or a moderator can edit shelter {id}"
         )));
-    };
+    }
+    let status = save_patch(&mut transaction, &shelter, &user, patch).await?;
     transaction.commit().await?;
     Ok(web::Json(SavedShelter {
         id: shelter.id,

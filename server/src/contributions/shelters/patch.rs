@@ -2,6 +2,7 @@
 
 use std::collections::BTreeSet;
 
+use chrono::{DateTime, Utc};
 use serde::{Deserialize, Deserializer};
 use utoipa::ToSchema;
 use validator::Validate;
@@ -55,6 +56,10 @@ pub struct ShelterPatch {
     #[validate(length(max = 500))]
     #[schema(max_length = 500)]
     pub reason: Option<String>,
+    /// The `updatedAt` of the shelter that the edit is based on. If the shelter has been edited or
+    /// reviewed since, a patch that would change it fails with 409 `review_conflict`.
+    #[schema(nullable = false)]
+    pub expected_updated_at: Option<DateTime<Utc>>,
 }
 
 impl ShelterPatch {

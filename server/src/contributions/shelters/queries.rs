@@ -32,15 +32,6 @@ pub async fn insert_shelter(
     idempotency_key: Option<Uuid>,
     fields: &ShelterFields,
 ) -> sqlx::Result<Uuid> {
-    let Accommodation {
-        water,
-        food,
-        beds,
-        accessible,
-        pets,
-        medical,
-        power,
-    } = fields.accommodation;
     sqlx::query_scalar!(
         "INSERT INTO shelters (
              owner_id, name, description, lat, lon, address, phone, category, tags, hazards, capacity,
@@ -58,13 +49,13 @@ pub async fn insert_shelter(
         &fields.tags,
         Vec::from_iter(fields.hazards.clone()) as _,
         fields.capacity,
-        water,
-        food,
-        beds,
-        accessible,
-        pets,
-        medical,
-        power,
+        fields.accommodation.water,
+        fields.accommodation.food,
+        fields.accommodation.beds,
+        fields.accommodation.accessible,
+        fields.accommodation.pets,
+        fields.accommodation.medical,
+        fields.accommodation.power,
         idempotency_key,
     )
     .fetch_one(transaction)
@@ -111,15 +102,6 @@ pub async fn update_fields(
     shelter_id: Uuid,
     fields: &ShelterFields,
 ) -> sqlx::Result<()> {
-    let Accommodation {
-        water,
-        food,
-        beds,
-        accessible,
-        pets,
-        medical,
-        power,
-    } = fields.accommodation;
     sqlx::query!(
         "UPDATE shelters SET
              name = $2, description = $3, lat = $4, lon = $5, address = $6, phone = $7, category = $8,
@@ -138,13 +120,13 @@ pub async fn update_fields(
         &fields.tags,
         Vec::from_iter(fields.hazards.clone()) as _,
         fields.capacity,
-        water,
-        food,
-        beds,
-        accessible,
-        pets,
-        medical,
-        power,
+        fields.accommodation.water,
+        fields.accommodation.food,
+        fields.accommodation.beds,
+        fields.accommodation.accessible,
+        fields.accommodation.pets,
+        fields.accommodation.medical,
+        fields.accommodation.power,
     )
     .execute(transaction)
     .await?;

@@ -25,6 +25,7 @@ const MAX_BODY_BYTES: u64 = MAX_VIDEO_BYTES + MAX_IMAGE_BYTES + 64 * 1024;
 pub struct UploadQuery {
     shelter_id: Uuid,
     /// Chosen by the client for the items that the user adds together; at most 10 share one.
+    /// Without it, the account's uploads to this shelter in the last 10 minutes form the session.
     upload_session_id: Option<Uuid>,
 }
 

@@ -6,7 +6,7 @@ use sqlx::PgExecutor;
 
 use super::UploadRequest;
 use crate::error::ApiResult;
-use crate::media::limits::MAX_ITEMS_PER_UPLOAD_SESSION;
+use crate::media::limits::{IMPLICIT_SESSION_MINUTES, MAX_ITEMS_PER_UPLOAD_SESSION};
 use crate::media::{MediaConfig, errors};
 
 pub struct UploadQuota {
@@ -31,12 +31,18 @@ impl UploadQuota {
     ) -> ApiResult<()> {
         let usage = sqlx::query!(
             r#"SELECT count(*) AS "item_count!",
-                      count(*) FILTER (WHERE upload_session_id = $2) AS "session_item_count!",
+                      count(*) FILTER (WHERE CASE
+                          WHEN $2::uuid IS NOT NULL THEN upload_session_id = $2
+                          ELSE upload_session_id IS NULL AND shelter_id = $3
+                              AND created_at > now() - make_interval(mins => $4)
+                      END) AS "session_item_count!",
                       coalesce(sum(byte_count), 0)::bigint AS "byte_count!",
                       extract(epoch FROM coalesce(min(created_at), now()) + interval '24 hours' - now())::float8 AS "retry_seconds!"
                FROM media WHERE owner_id = $1 AND created_at > now() - interval '24 hours'"#,
             request.owner_id,
             request.upload_session_id,
+            request.shelter_id,
+            IMPLICIT_SESSION_MINUTES,
         )
         .fetch_one(executor)
         .await?;

@@ -50,6 +50,7 @@ pub async fn clear_comment(
     .await
 }
 
+/// `FOR UPDATE` waits for a rating that the user is inserting, so that the averages exclude it.
 pub async fn lock_user(
     transaction: &mut PgConnection,
     user_id: Uuid,
@@ -57,13 +58,14 @@ pub async fn lock_user(
     sqlx::query_as!(
         LockedUser,
         r#"SELECT role = 'moderator' AS "is_moderator!", suspended_at IS NOT NULL AS "is_suspended!"
-           FROM users WHERE id = $1 FOR NO KEY UPDATE"#,
+           FROM users WHERE id = $1 FOR UPDATE"#,
         user_id,
     )
     .fetch_optional(transaction)
     .await
 }
 
+/// A trigger recomputes the averages of the shelters that the user has rated.
 pub async fn set_suspension(
     transaction: &mut PgConnection,
     user_id: Uuid,

@@ -2,13 +2,14 @@ use actix_web::{HttpResponse, post, web};
 use sqlx::PgPool;
 use uuid::Uuid;
 
-use super::{ReasonInput, queries};
+use super::action::{ReasonInput, commit_action};
+use super::queries;
 use crate::accounts::Moderator;
 use crate::contributions::{increment_review_version, lock_shelter};
 use crate::error::{ApiError, ApiResult};
 use crate::extract::ValidJson;
 use crate::moderation::errors::review_conflict;
-use crate::moderation::{LogEntry, ModerationAction, record_action};
+use crate::moderation::{LogEntry, ModerationAction};
 use crate::reports::{ReportReason, resolve_reports_with_reason};
 
 /// Deletes a photo or video and resolves the shelter's reports of inappropriate media.
@@ -44,13 +45,7 @@ pub async fn remove_media(
     increment_review_version(&mut transaction, shelter_id).await?;
 
     let entry = LogEntry::for_content(ModerationAction::RemoveMedia, &shelter, author_id);
-    record_action(
-        &mut transaction,
-        &entry.with_moderator(&moderator, input.reason.as_deref()),
-    )
-    .await?;
-    transaction.commit().await?;
-    Ok(HttpResponse::NoContent().finish())
+    commit_action(transaction, entry, &moderator, &input).await
 }
 
 /// Removes the comment of a rating and keeps its stars.
@@ -78,11 +73,5 @@ pub async fn remove_comment(
         .ok_or_else(|| review_conflict(format!("rating {id} has no comment")))?;
 
     let entry = LogEntry::for_content(ModerationAction::RemoveComment, &shelter, author_id);
-    record_action(
-        &mut transaction,
-        &entry.with_moderator(&moderator, input.reason.as_deref()),
-    )
-    .await?;
-    transaction.commit().await?;
-    Ok(HttpResponse::NoContent().finish())
+    commit_action(transaction, entry, &moderator, &input).await
 }

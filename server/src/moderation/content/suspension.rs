@@ -2,15 +2,16 @@ use actix_web::{HttpResponse, post, web};
 use sqlx::PgPool;
 use uuid::Uuid;
 
-use super::{ReasonInput, queries};
+use super::action::{ReasonInput, commit_action};
+use super::queries;
 use crate::accounts::Moderator;
 use crate::contributions::errors::user_not_found;
 use crate::error::ApiResult;
 use crate::extract::ValidJson;
 use crate::moderation::errors::{cannot_suspend_moderator, review_conflict};
-use crate::moderation::{LogEntry, ModerationAction, record_action};
+use crate::moderation::{LogEntry, ModerationAction};
 
-/// Stops a user from contributing and dismisses their open reports.
+/// Stops a user from contributing, dismisses their open reports and stops counting their ratings.
 #[utoipa::path(
     tag = "moderation",
     security(("session" = [])),
@@ -39,13 +40,7 @@ pub async fn suspend_user(
     queries::dismiss_user_reports(&mut transaction, *id).await?;
 
     let entry = LogEntry::for_account(ModerationAction::Suspend, *id);
-    record_action(
-        &mut transaction,
-        &entry.with_moderator(&moderator, input.reason.as_deref()),
-    )
-    .await?;
-    transaction.commit().await?;
-    Ok(HttpResponse::NoContent().finish())
+    commit_action(transaction, entry, &moderator, &input).await
 }
 
 /// Ends a suspension.
@@ -73,11 +68,5 @@ pub async fn reinstate_user(
     queries::set_suspension(&mut transaction, *id, false).await?;
 
     let entry = LogEntry::for_account(ModerationAction::Reinstate, *id);
-    record_action(
-        &mut transaction,
-        &entry.with_moderator(&moderator, input.reason.as_deref()),
-    )
-    .await?;
-    transaction.commit().await?;
-    Ok(HttpResponse::NoContent().finish())
+    commit_action(transaction, entry, &moderator, &input).await
 }

@@ -16,6 +16,7 @@ use crate::contributions::{LockedShelter, increment_review_version, lock_shelter
 use crate::error::{ApiError, ApiResult};
 use crate::extract::ValidJson;
 use crate::moderation::{LogEntry, ModerationAction, record_action};
+use crate::push::redirect_destinations;
 use crate::reports::{ReportReason, ReportState, resolve_reports_with_reason, settle_reports};
 use crate::shelters::model::ShelterStatus;
 
@@ -65,6 +66,7 @@ pub async fn merge_shelter(
     settle_reports(&mut transaction, duplicate.id, ReportState::Resolved).await?;
     resolve_reports_with_reason(&mut transaction, target.id, ReportReason::Duplicate).await?;
     queries::move_ratings(&mut transaction, duplicate.id, &target).await?;
+    redirect_destinations(&mut transaction, duplicate.id, target.id).await?;
     queries::merge_and_delete_duplicate(&mut transaction, duplicate.id, target.id).await?;
     increment_review_version(&mut transaction, target.id).await?;
 

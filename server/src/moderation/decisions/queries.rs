@@ -61,7 +61,7 @@ pub async fn move_ratings(
     Ok(())
 }
 
-/// Moves media, settled reports, travellers' destinations and import identity to `target_id`.
+/// Moves media, settled reports and import identity to `target_id`.
 pub async fn merge_and_delete_duplicate(
     transaction: &mut PgConnection,
     duplicate_id: Uuid,
@@ -69,10 +69,7 @@ pub async fn merge_and_delete_duplicate(
 ) -> sqlx::Result<()> {
     sqlx::query!(
         "WITH moved_media AS (UPDATE media SET shelter_id = $2 WHERE shelter_id = $1),
-              moved_reports AS (UPDATE reports SET shelter_id = $2 WHERE shelter_id = $1),
-              moved_destinations AS (
-                  UPDATE push_registrations SET destination_shelter_id = $2 WHERE destination_shelter_id = $1
-              )
+              moved_reports AS (UPDATE reports SET shelter_id = $2 WHERE shelter_id = $1)
          SELECT FROM redirect_shelter_source($1, $2)",
         duplicate_id,
         target_id,

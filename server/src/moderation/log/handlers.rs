@@ -5,9 +5,9 @@ use utoipa::ToSchema;
 
 use super::{LoggedAction, list_log};
 use crate::accounts::Moderator;
-use crate::contributions::{PageQuery, SortKey, take_next_cursor};
 use crate::error::ApiResult;
 use crate::extract::ValidQuery;
+use crate::pagination::{PageQuery, SortKey, take_next_cursor};
 
 #[derive(Debug, Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]

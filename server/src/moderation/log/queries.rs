@@ -5,8 +5,9 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::{LogEntry, ModerationAction};
-use crate::contributions::{Author, PageQuery, SortKey};
+use crate::contributions::Author;
 use crate::error::ApiResult;
+use crate::pagination::{PageQuery, SortKey};
 use crate::shelters::model::OperatingStatus;
 
 #[derive(Debug, Serialize, ToSchema)]

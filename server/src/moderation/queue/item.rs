@@ -5,10 +5,11 @@ use uuid::Uuid;
 use super::item_queries;
 use super::model::ReviewItem;
 use crate::accounts::Moderator;
-use crate::contributions::{NearbyShelter, PageQuery, find_nearby_shelters};
+use crate::contributions::{NearbyShelter, find_nearby_shelters};
 use crate::error::ApiResult;
 use crate::moderation::decisions::ReviewState;
 use crate::moderation::log::list_log;
+use crate::pagination::PageQuery;
 use crate::shelters::errors::shelter_not_found;
 use crate::shelters::{ShelterSummary, find_shelter};
 

@@ -1,3 +1,5 @@
+use std::ops::RangeInclusive;
+
 use actix_web::{get, web};
 use chrono::DateTime;
 use serde::Deserialize;
@@ -9,10 +11,9 @@ use validator::Validate;
 use super::list_queries;
 use super::model::{QueueCategory, QueuePage};
 use crate::accounts::Moderator;
-use crate::contributions::{PageQuery, SortKey, take_next_cursor};
 use crate::error::ApiResult;
 use crate::extract::ValidQuery;
-use crate::pagination::decode_cursor;
+use crate::pagination::{PageQuery, SortKey, decode_cursor, take_next_cursor};
 
 /// `all` is everything that awaits a decision, so it excludes `hidden`.
 #[derive(Clone, Copy, Debug, Default, Deserialize, ToSchema)]
@@ -26,13 +27,13 @@ pub enum QueueFilter {
 }
 
 impl QueueFilter {
-    fn get_categories(self) -> &'static [QueueCategory] {
-        use QueueCategory::{AutoHidden, Disputed, Hidden, Pending, Reported};
+    fn get_categories(self) -> RangeInclusive<QueueCategory> {
+        use QueueCategory::{Disputed, Hidden, Pending, Reported};
         match self {
-            Self::All => &[Disputed, AutoHidden, Reported, Pending],
-            Self::Reported => &[Disputed, AutoHidden, Reported],
-            Self::Pending => &[Pending],
-            Self::Hidden => &[Hidden],
+            Self::All => Disputed..=Pending,
+            Self::Reported => Disputed..=Reported,
+            Self::Pending => Pending..=Pending,
+            Self::Hidden => Hidden..=Hidden,
         }
     }
 }
@@ -59,21 +60,17 @@ pub async fn list_moderation_queue(
     ValidQuery(query): ValidQuery<QueueQuery>,
     ValidQuery(page): ValidQuery<PageQuery>,
 ) -> ApiResult<web::Json<QueuePage>> {
-    let (after_category, after_key) = match &page.cursor {
-        Some(cursor) => decode_cursor(cursor)?,
-        None => (
-            QueueCategory::Disputed,
-            SortKey(DateTime::UNIX_EPOCH, Uuid::nil()),
-        ),
+    let (first_category, last_category) = query.filter.get_categories().into_inner();
+    let first_position = (first_category, SortKey(DateTime::UNIX_EPOCH, Uuid::nil()));
+    let lower_bound = match &page.cursor {
+        Some(cursor) => {
+            let (category, key): (QueueCategory, SortKey) = decode_cursor(cursor)?;
+            first_position.max((category, key.check_range()?))
+        }
+        None => first_position,
     };
-    let lower_bound = (after_category, after_key.check_range()?);
-    let mut items = list_queries::list_items(
-        &pool,
-        query.filter.get_categories(),
-        lower_bound,
-        page.get_row_limit(),
-    )
-    .await?;
+    let mut items =
+        list_queries::list_items(&pool, lower_bound, last_category, page.get_row_limit()).await?;
     let next_cursor = take_next_cursor(&page, &mut items, |item| {
         (item.queue_category, SortKey(item.queued_at, item.id))
     });

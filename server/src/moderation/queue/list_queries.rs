@@ -1,12 +1,13 @@
 use sqlx::PgPool;
 
 use super::model::{QueueCategory, QueueCounts, QueueItem};
-use crate::contributions::SortKey;
+use crate::pagination::SortKey;
 
+/// Reads one range of `shelters_queue_index`, so the cost does not depend on the queue's length.
 pub async fn list_items(
     pool: &PgPool,
-    categories: &[QueueCategory],
     (after_category, SortKey(after_time, after_id)): (QueueCategory, SortKey),
+    last_category: QueueCategory,
     row_limit: i64,
 ) -> sqlx::Result<Vec<QueueItem>> {
     sqlx::query_as!(
@@ -20,13 +21,13 @@ pub async fn list_items(
                ) AS "report_reasons!: _"
            FROM (
                SELECT * FROM moderation_queue
-               WHERE category = ANY ($1) AND (category, queued_at, shelter_id) > ($2, $3, $4)
+               WHERE category <= $1 AND (category, queued_at, shelter_id) > ($2, $3, $4)
                ORDER BY category, queued_at, shelter_id LIMIT $5
            ) AS page
            JOIN shelters ON shelters.id = page.shelter_id
            LEFT JOIN users ON users.id = owner_id
            ORDER BY page.category, queued_at, shelters.id"#,
-        categories as _,
+        last_category as _,
         after_category as _,
         after_time,
         after_id,

@@ -11,7 +11,9 @@ use crate::shelters::Shelter;
 use crate::shelters::model::{Category, ShelterStatus};
 
 /// Why a shelter is listed, in priority order. `hidden` shelters await no decision.
-#[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, Deserialize, ToSchema, sqlx::Type)]
+#[derive(
+    Clone, Copy, Debug, PartialEq, Eq, PartialOrd, Ord, Serialize, Deserialize, ToSchema, sqlx::Type,
+)]
 #[serde(rename_all = "snake_case")]
 #[sqlx(type_name = "queue_category", rename_all = "snake_case")]
 pub enum QueueCategory {

@@ -4,7 +4,8 @@ use uuid::Uuid;
 use super::fixture::MediaFixture;
 use super::mp4::Mp4;
 use crate::support::RequestExt;
-use crate::support::media::create_jpeg;
+use crate::support::media::{create_jpeg, upload_image};
+use crate::support::shelters::ShelterBuilder;
 
 #[tokio::test]
 async fn an_upload_session_holds_10_items() {
@@ -21,6 +22,39 @@ async fn an_upload_session_holds_10_items() {
         .expect_problem(422, "too_many_media_items")
         .await;
     prepare_item(Uuid::new_v4()).expect_status(201).await;
+}
+
+/// Returns a fixture whose user has just added 10 items without `uploadSessionId`.
+async fn create_fixture_with_full_implicit_session() -> MediaFixture {
+    let fixture = MediaFixture::create(&[]).await;
+    for _ in 0..10 {
+        fixture.upload_file(create_jpeg()).await;
+    }
+    fixture
+}
+
+#[tokio::test]
+async fn uploads_without_a_session_id_stop_at_10_items_per_shelter() {
+    let fixture = create_fixture_with_full_implicit_session().await;
+    let other_shelter_id = ShelterBuilder::new().insert(&fixture.app.pool).await;
+
+    fixture
+        .prepare_file(create_jpeg())
+        .expect_problem(422, "too_many_media_items")
+        .await;
+    upload_image(&fixture.app, &fixture.user, other_shelter_id).await;
+}
+
+#[tokio::test]
+async fn uploads_without_a_session_id_resume_after_10_minutes() {
+    let fixture = create_fixture_with_full_implicit_session().await;
+
+    sqlx::query("UPDATE media SET created_at = created_at - interval '10 minutes'")
+        .execute(&fixture.app.pool)
+        .await
+        .unwrap();
+
+    fixture.prepare_file(create_jpeg()).expect_status(201).await;
 }
 
 #[tokio::test]

@@ -1,5 +1,6 @@
 use reqwest::RequestBuilder;
 use serde_json::{Value, json};
+use uuid::Uuid;
 
 use crate::contributions::scenario::{Scenario, get_id};
 use crate::support::RequestExt;
@@ -13,35 +14,61 @@ fn moderate_user(scenario: &Scenario, user: &TestUser, action: &str) -> RequestB
     )
 }
 
+async fn remove_media(scenario: &Scenario, media_id: Uuid) {
+    let path = format!("/moderation/media/{media_id}/remove");
+    scenario
+        .post_json(&scenario.moderator, &path, json!({"reason": "Shows faces"}))
+        .expect_status(204)
+        .await;
+}
+
+fn remove_comment(scenario: &Scenario, rating: &Value) -> RequestBuilder {
+    let path = format!("/moderation/ratings/{}/remove-comment", get_id(rating));
+    scenario.post_json(&scenario.moderator, &path, json!({}))
+}
+
 #[tokio::test]
-async fn removing_a_photo_resolves_media_reports_and_tells_the_uploader() {
+async fn removing_a_photo_keeps_the_others() {
     let scenario = Scenario::with_verified_shelter().await;
-    let (uploader, reporter) = (scenario.create_user().await, scenario.create_user().await);
-    let removed_id = scenario.insert_photo(&uploader).await;
-    let kept_id = scenario.insert_photo(&uploader).await;
+    let removed_id = scenario.insert_photo(&scenario.owner).await;
+    let kept_id = scenario.insert_photo(&scenario.owner).await;
+
+    remove_media(&scenario, removed_id).await;
+
+    let path = scenario.get_shelter_path("/media");
+    assert_eq!(
+        scenario.list_field(&scenario.owner, &path, "id").await,
+        [json!(kept_id)]
+    );
+}
+
+#[tokio::test]
+async fn removing_a_photo_resolves_media_reports() {
+    let scenario = Scenario::with_verified_shelter().await;
+    let reporter = scenario.create_user().await;
+    let media_id = scenario.insert_photo(&scenario.owner).await;
     scenario
         .report_shelter(&reporter, "inappropriate_media")
         .expect_status(201)
         .await;
 
-    let path = format!("/moderation/media/{removed_id}/remove");
-    scenario
-        .post_json(&scenario.moderator, &path, json!({"reason": "Shows faces"}))
-        .expect_status(204)
-        .await;
+    remove_media(&scenario, media_id).await;
 
-    assert_eq!(
-        scenario
-            .list_field(&uploader, &scenario.get_shelter_path("/media"), "id")
-            .await,
-        [json!(kept_id)]
-    );
     assert_eq!(
         scenario
             .list_field(&reporter, "/contributions/reports", "state")
             .await,
         ["resolved"]
     );
+}
+
+#[tokio::test]
+async fn the_uploader_of_a_removed_photo_sees_the_reason() {
+    let scenario = Scenario::with_verified_shelter().await;
+    let uploader = scenario.create_user().await;
+
+    remove_media(&scenario, scenario.insert_photo(&uploader).await).await;
+
     assert_eq!(
         scenario
             .list_field(&uploader, "/contributions/notices", "reason")
@@ -59,11 +86,7 @@ async fn removing_a_comment_keeps_the_stars() {
         .expect_status(200)
         .await;
 
-    let path = format!("/moderation/ratings/{}/remove-comment", get_id(&saved));
-    scenario
-        .post_json(&scenario.moderator, &path, json!({}))
-        .expect_status(204)
-        .await;
+    remove_comment(&scenario, &saved).expect_status(204).await;
 
     let rating = &scenario
         .get_json(&user, &scenario.get_shelter_path("/ratings"))
@@ -72,8 +95,18 @@ async fn removing_a_comment_keeps_the_stars() {
         (&rating["stars"], &rating["comment"]),
         (&json!(2), &Value::Null)
     );
-    scenario
-        .post_json(&scenario.moderator, &path, json!({}))
+}
+
+#[tokio::test]
+async fn removing_an_absent_comment_conflicts() {
+    let scenario = Scenario::with_verified_shelter().await;
+    let user = scenario.create_user().await;
+    let saved = scenario
+        .rate_shelter(&user, json!({"stars": 2}))
+        .expect_status(200)
+        .await;
+
+    remove_comment(&scenario, &saved)
         .expect_problem(409, "review_conflict")
         .await;
 }
@@ -101,16 +134,12 @@ async fn a_suspended_user_cannot_contribute_until_reinstated() {
 }
 
 #[tokio::test]
-async fn a_suspension_dismisses_open_reports_and_unlists_entries() {
+async fn a_suspension_dismisses_open_reports() {
     let scenario = Scenario::with_verified_shelter().await;
     let user = scenario.create_user().await;
     scenario
         .report_shelter(&user, "closed")
         .expect_status(201)
-        .await;
-    scenario
-        .rate_shelter(&user, json!({"stars": 1, "comment": "Advertisement"}))
-        .expect_status(200)
         .await;
 
     moderate_user(&scenario, &user, "suspend")
@@ -123,6 +152,21 @@ async fn a_suspension_dismisses_open_reports_and_unlists_entries() {
             .await,
         ["dismissed"]
     );
+}
+
+#[tokio::test]
+async fn the_rating_of_a_suspended_user_is_not_listed() {
+    let scenario = Scenario::with_verified_shelter().await;
+    let user = scenario.create_user().await;
+    scenario
+        .rate_shelter(&user, json!({"stars": 1, "comment": "Advertisement"}))
+        .expect_status(200)
+        .await;
+
+    moderate_user(&scenario, &user, "suspend")
+        .expect_status(204)
+        .await;
+
     assert_eq!(
         scenario.list_field(&scenario.owner, "/feed", "kind").await,
         ["shelter"]
@@ -133,6 +177,28 @@ async fn a_suspension_dismisses_open_reports_and_unlists_entries() {
             .await["items"],
         json!([])
     );
+}
+
+#[tokio::test]
+async fn the_stars_of_a_suspended_user_do_not_count_until_reinstated() {
+    let scenario = Scenario::with_verified_shelter().await;
+    let users = scenario.create_users(2).await;
+    for (user, stars) in users.iter().zip([1, 5]) {
+        scenario
+            .rate_shelter(user, json!({"stars": stars}))
+            .expect_status(200)
+            .await;
+    }
+
+    for (action, expected_average, expected_count) in [("suspend", 5.0, 1), ("reinstate", 3.0, 2)] {
+        moderate_user(&scenario, &users[0], action)
+            .expect_status(204)
+            .await;
+
+        let shelter = scenario.get_shelter().await;
+        assert_eq!(shelter["ratingAvg"], expected_average, "{action}");
+        assert_eq!(shelter["ratingCount"], expected_count, "{action}");
+    }
 }
 
 #[tokio::test]

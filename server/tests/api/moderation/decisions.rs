@@ -3,9 +3,26 @@ use serde_json::json;
 
 use crate::contributions::scenario::Scenario;
 use crate::support::RequestExt;
+use crate::support::accounts::create_moderator;
 
 #[tokio::test]
-async fn approval_verifies_the_shelter_for_visitors_and_is_logged() {
+async fn approval_verifies_the_shelter_for_visitors() {
+    let scenario = Scenario::with_pending_shelter().await;
+
+    scenario
+        .moderate_shelter("approve", json!({}))
+        .expect_status(200)
+        .await;
+
+    let shelter = scenario
+        .get(&scenario.get_shelter_path(""))
+        .expect_status(200)
+        .await;
+    assert_eq!(shelter["status"], "verified");
+}
+
+#[tokio::test]
+async fn a_decision_is_logged_with_its_moderator_and_reason() {
     let scenario = Scenario::with_pending_shelter().await;
 
     scenario
@@ -13,13 +30,6 @@ async fn approval_verifies_the_shelter_for_visitors_and_is_logged() {
         .expect_status(200)
         .await;
 
-    assert_eq!(
-        scenario
-            .get(&scenario.get_shelter_path(""))
-            .expect_status(200)
-            .await["status"],
-        "verified"
-    );
     let entry = &scenario
         .get_json(&scenario.moderator, "/moderation/log")
         .await["items"][0];
@@ -152,4 +162,40 @@ async fn a_correction_keeps_the_verification_and_resolves_location_reports() {
             .await,
         ["The pin was on the highway"]
     );
+}
+
+#[tokio::test]
+async fn a_correction_based_on_an_outdated_shelter_conflicts_and_keeps_the_earlier_one() {
+    let scenario = Scenario::with_verified_shelter().await;
+    let other_moderator = create_moderator(&scenario.pool).await;
+    let updated_at = scenario.get_shelter().await["updatedAt"].take();
+    let build_patch =
+        |capacity: u32| json!({"capacity": capacity, "expectedUpdatedAt": updated_at});
+    scenario
+        .edit_shelter(&scenario.moderator, build_patch(100))
+        .expect_status(200)
+        .await;
+
+    scenario
+        .edit_shelter(&other_moderator, build_patch(200))
+        .expect_problem(409, "review_conflict")
+        .await;
+
+    assert_eq!(scenario.get_shelter().await["capacity"], 100);
+}
+
+#[tokio::test]
+async fn a_retried_correction_does_not_conflict_with_itself() {
+    let scenario = Scenario::with_verified_shelter().await;
+    let patch =
+        json!({"capacity": 100, "expectedUpdatedAt": scenario.get_shelter().await["updatedAt"]});
+    scenario
+        .edit_shelter(&scenario.moderator, patch.clone())
+        .expect_status(200)
+        .await;
+
+    scenario
+        .edit_shelter(&scenario.moderator, patch)
+        .expect_status(200)
+        .await;
 }

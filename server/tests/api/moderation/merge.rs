@@ -73,13 +73,31 @@ async fn ratings_move_with_one_per_user_and_none_by_the_owner_of_the_target() {
 }
 
 #[tokio::test]
-async fn the_reporter_and_the_owner_see_the_outcome() {
+async fn the_reports_of_the_duplicate_are_resolved() {
     let scenario = Scenario::with_pending_shelter().await;
     let reporter = scenario.create_user().await;
     scenario
         .report_shelter(&reporter, "duplicate")
         .expect_status(201)
         .await;
+
+    merge_into(
+        &scenario,
+        ShelterBuilder::new().insert(&scenario.pool).await,
+    )
+    .await;
+
+    assert_eq!(
+        scenario
+            .list_field(&reporter, "/contributions/reports", "state")
+            .await,
+        ["resolved"]
+    );
+}
+
+#[tokio::test]
+async fn the_owner_of_the_duplicate_sees_its_name_and_the_reason() {
+    let scenario = Scenario::with_pending_shelter().await;
 
     merge_into(
         &scenario,
@@ -90,12 +108,6 @@ async fn the_reporter_and_the_owner_see_the_outcome() {
     )
     .await;
 
-    assert_eq!(
-        scenario
-            .list_field(&reporter, "/contributions/reports", "state")
-            .await,
-        ["resolved"]
-    );
     let notice = &scenario
         .get_json(&scenario.owner, "/contributions/notices")
         .await["items"][0];

@@ -2,7 +2,7 @@ use chrono::Utc;
 use nearhaven_server::shelters::model::ShelterStatus;
 use serde_json::json;
 
-use crate::contributions::scenario::{Scenario, collect_field};
+use crate::contributions::scenario::{Scenario, collect_field, get_id};
 use crate::support::RequestExt;
 use crate::support::shelters::{DEFAULT_LAT, DEFAULT_LON, ShelterBuilder};
 
@@ -63,6 +63,54 @@ async fn each_filter_lists_as_many_shelters_as_its_count() {
         assert_eq!(collect_field(&page, "id").len(), expected_count, "{filter}");
         assert_eq!(page["counts"][filter], expected_count, "{filter}");
     }
+}
+
+#[tokio::test]
+async fn a_reported_shelter_is_queued_since_its_oldest_open_report() {
+    let scenario = Scenario::with_verified_shelter().await;
+    let mut reports = Vec::new();
+    for user in scenario.create_users(2).await {
+        let report = scenario
+            .report_shelter(&user, "closed")
+            .expect_status(201)
+            .await;
+        reports.push((user, report));
+    }
+
+    for (user, report) in reports {
+        assert_eq!(
+            scenario
+                .list_field(&scenario.moderator, "/moderation/queue", "queuedAt")
+                .await,
+            [report["createdAt"].clone()]
+        );
+        scenario
+            .delete(&format!("/reports/{}", get_id(&report)))
+            .bearer_auth(&user.token)
+            .expect_status(204)
+            .await;
+    }
+}
+
+#[tokio::test]
+async fn a_shelter_leaves_the_queue_when_its_only_reporter_deletes_the_account() {
+    let scenario = Scenario::with_verified_shelter().await;
+    let reporter = scenario.create_user().await;
+    scenario
+        .report_shelter(&reporter, "closed")
+        .expect_status(201)
+        .await;
+
+    scenario
+        .delete("/account")
+        .bearer_auth(&reporter.token)
+        .expect_status(204)
+        .await;
+
+    let page = scenario
+        .get_json(&scenario.moderator, "/moderation/queue")
+        .await;
+    assert_eq!(page["items"], json!([]));
 }
 
 #[tokio::test]
