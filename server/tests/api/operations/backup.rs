@@ -5,6 +5,7 @@ use std::process::Command;
 
 use tempfile::TempDir;
 
+use super::files::copy_directory;
 use super::postgres_cluster::find_postgres_program;
 use crate::support::accounts::create_user;
 use crate::support::media::upload_image;
@@ -42,14 +43,9 @@ async fn restored_backup_serves_the_same_shelter_account_and_media() {
             &dump_path,
         ],
     );
-    let source_directory = format!("{}/.", original.deployment.data_directory.path().display());
-    run_program(
-        "cp",
-        &[
-            "-R",
-            &source_directory,
-            deployment.data_directory.path().to_str().unwrap(),
-        ],
+    copy_directory(
+        original.deployment.data_directory.path(),
+        deployment.data_directory.path(),
     );
     let restored = deployment.spawn_app().await;
 

@@ -2,6 +2,7 @@
 
 mod backup;
 mod database_restart;
+mod files;
 mod logs;
 mod metrics;
 mod postgres_cluster;
