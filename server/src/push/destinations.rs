@@ -4,6 +4,7 @@ use sqlx::PgConnection;
 use uuid::Uuid;
 
 use super::RegistrationId;
+use crate::shelters::find_survivor_id;
 
 /// Makes `requested_id` the destination, or the shelter that it was merged into.
 pub async fn update_destination(
@@ -54,12 +55,7 @@ async fn resolve_shelter_id(
     sqlx::query!("SELECT FROM shelters WHERE id = $1 FOR SHARE", shelter_id)
         .execute(&mut *transaction)
         .await?;
-    let survivor_id = sqlx::query_scalar!(
-        "SELECT survivor_id FROM shelter_redirects WHERE duplicate_id = $1",
-        shelter_id
-    )
-    .fetch_optional(transaction)
-    .await?;
+    let survivor_id = find_survivor_id(transaction, shelter_id).await?;
     Ok(survivor_id.unwrap_or(shelter_id))
 }
 

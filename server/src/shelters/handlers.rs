@@ -10,7 +10,7 @@ use super::errors::shelter_not_found;
 use super::filter::ShelterFilter;
 use super::nearest::{NearestSearch, find_nearest_page};
 use super::pins::list_markers;
-use super::queries::find_shelter;
+use super::queries::{find_shelter, find_survivor_id};
 use super::responses::{
     AreaShelterList, NearestShelter, NearestShelterList, Shelter, ShelterPinList,
 };
@@ -124,7 +124,7 @@ pub async fn list_shelter_pins(
     Ok(web::Json(markers))
 }
 
-/// Get one shelter. Only its owner and moderators see a hidden one.
+/// Get one shelter, or the shelter that it was merged into. Only its owner and moderators see a hidden one.
 #[utoipa::path(
     tag = "shelters",
     params(("id" = Uuid, Path)),
@@ -137,7 +137,13 @@ pub async fn get_shelter(
     id: web::Path<Uuid>,
     OptionalUser(user): OptionalUser,
 ) -> ApiResult<web::Json<Shelter>> {
-    let shelter = find_shelter(pool.get_ref(), *id).await?;
+    let pool = pool.get_ref();
+    let mut shelter = find_shelter(pool, *id).await?;
+    if shelter.is_none()
+        && let Some(survivor_id) = find_survivor_id(pool, *id).await?
+    {
+        shelter = find_shelter(pool, survivor_id).await?;
+    }
     shelter
         .filter(|shelter| is_visible(shelter.summary.status, shelter.owner_id, user.as_ref()))
         .map(web::Json)

@@ -17,7 +17,7 @@ use actix_web::web;
 use utoipa_actix_web::service_config::ServiceConfig;
 
 use crate::context::Context;
-pub use queries::find_shelter;
+pub use queries::{find_shelter, find_survivor_id};
 pub use responses::{Shelter, ShelterSummary};
 
 pub fn register_routes(routes: &mut ServiceConfig) {

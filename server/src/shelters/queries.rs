@@ -31,6 +31,19 @@ pub async fn find_shelter(
     Ok(row.map(Shelter::from))
 }
 
+/// Returns the shelter that `duplicate_id` was merged into, if it was.
+pub async fn find_survivor_id(
+    executor: impl PgExecutor<'_>,
+    duplicate_id: Uuid,
+) -> sqlx::Result<Option<Uuid>> {
+    sqlx::query_scalar!(
+        "SELECT survivor_id FROM shelter_redirects WHERE duplicate_id = $1",
+        duplicate_id
+    )
+    .fetch_optional(executor)
+    .await
+}
+
 /// The first `limit` public shelters that sort after `after`, with their distances.
 pub async fn list_nearest(
     executor: impl PgExecutor<'_>,

@@ -15,18 +15,23 @@ async fn merge_into(scenario: &Scenario, target_id: Uuid) {
 }
 
 #[tokio::test]
-async fn media_moves_and_the_duplicate_is_deleted() {
+async fn the_id_of_the_duplicate_returns_the_target() {
+    let scenario = Scenario::with_pending_shelter().await;
+    let target_id = ShelterBuilder::new().insert(&scenario.pool).await;
+
+    merge_into(&scenario, target_id).await;
+
+    assert_eq!(scenario.get_shelter().await["id"], json!(target_id));
+}
+
+#[tokio::test]
+async fn media_moves_to_the_target() {
     let scenario = Scenario::with_pending_shelter().await;
     let photo_id = scenario.insert_photo(&scenario.owner).await;
     let target_id = ShelterBuilder::new().insert(&scenario.pool).await;
 
     merge_into(&scenario, target_id).await;
 
-    scenario
-        .get(&scenario.get_shelter_path(""))
-        .bearer_auth(&scenario.moderator.token)
-        .expect_status(404)
-        .await;
     assert_eq!(
         scenario
             .list_field(
