@@ -135,6 +135,7 @@ test('a filtered nearest list evicts nothing', async () => {
 test.each([
   ['is not found', createProblem(404, 'shelter_not_found')],
   ['its owner sees as hidden', { ...REFUGE, status: 'hidden' }],
+  ['was merged into another', SCHOOL],
 ])('a shelter that %s is evicted', async (_, response) => {
   const { store, server, getCachedNames } = await createSyncedStore();
 

@@ -116,7 +116,12 @@ export const shelterCacheSlice = createSlice({
           }
         }
       })
-      .addMatcher(getShelter.matchFulfilled, (state, { payload: shelter }) => {
+      .addMatcher(getShelter.matchFulfilled, (state, { payload: shelter, meta }) => {
+        // The ids differ after a merge, which deletes the requested shelter.
+        const requestedId = meta.arg.originalArgs.id;
+        if (requestedId !== shelter.id) {
+          delete state.sheltersById[requestedId];
+        }
         if (shelter.status === 'hidden') {
           delete state.sheltersById[shelter.id];
         } else if (Object.values(state.areasByKey).some(area => isInCircle(shelter, area))) {
