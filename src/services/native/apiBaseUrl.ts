@@ -1,8 +1,13 @@
 import Config from 'react-native-config';
 
 export function readApiBaseUrl(): string {
-  if (!Config.API_BASE_URL) {
+  const url = Config.API_BASE_URL;
+  if (!url) {
     throw new Error('API_BASE_URL is not set in .env');
   }
-  return Config.API_BASE_URL.replace(/\/$/, '');
+  // iOS would allow cleartext to a local address, which Metro needs in development.
+  if (!__DEV__ && !url.startsWith('https://')) {
+    throw new Error(`API_BASE_URL must start with https:// in a release build, got ${url}`);
+  }
+  return url.replace(/\/$/, '');
 }
