@@ -19,7 +19,9 @@ import { createRoutePolylines, createStraightLine } from './routePolylines';
 import { useWarningPolygons } from './useWarningPolygons';
 
 const INITIAL_SPAN_DEGREES = 0.02;
-const FIT_MARGIN = 44;
+const FIT_MARGIN = 32;
+/** With `FIT_MARGIN`, it keeps the route from passing under the back button. */
+const BACK_BUTTON_CLEARANCE = 36;
 
 interface RouteMapProps {
   shelter: Shelter;
@@ -69,7 +71,7 @@ export function RouteMap({ shelter, preview }: RouteMapProps): ReactNode {
         accessibilityLabel={t('map.label', { name: shelter.name })}
         initialRegion={createRegion(shelter, INITIAL_SPAN_DEGREES)}
         mapStyle={useMapStyle()}
-        padding={{ top: insets.top, right: 0, bottom: radius.sheet, left: 0 }}
+        padding={{ top: insets.top, right: 0, bottom: radius.sheet, left: BACK_BUTTON_CLEARANCE }}
         markers={[
           {
             id: `${shelter.id}/${getShelterAppearance(shelter)}`,

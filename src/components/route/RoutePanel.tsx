@@ -82,7 +82,7 @@ export function RoutePanel({ shelter, previews }: RoutePanelProps): ReactNode {
 const useStyles = createThemedStyles(({ colors }) => ({
   panel: {
     minHeight: '46%',
-    maxHeight: '72%',
+    maxHeight: '68%',
     paddingTop: spacing.lg,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
