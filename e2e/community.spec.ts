@@ -1,5 +1,6 @@
 import { ApiClient } from '../dev/stack/apiClient';
 import {
+  changeShelterName,
   chooseFromLibrary,
   getButton,
   getVisibleText,
@@ -114,6 +115,21 @@ test('closing the editor with unsaved changes asks first', async ({ page, device
   await getButton(page, 'Discard').click();
 
   await expect(page.getByRole('heading', { name: SHELTER_NAME })).toBeVisible();
+});
+
+test('an edit replaces a newer one only after a confirmation', async ({ page, device, stack }) => {
+  const { owner, initialUrl } = await createShelter(stack);
+  await launchSignedIn(device, owner.session, { initialUrl });
+  await getButton(page, 'Edit').click();
+  await changeShelterName(page, 'Later name');
+  await stack.query("UPDATE shelters SET name = 'Earlier name', updated_at = now()");
+
+  await getButton(page, 'Save changes').click();
+  await expect(page.getByText('Someone else changed this shelter')).toBeVisible();
+  expect(await stack.query('SELECT name FROM shelters')).toEqual([{ name: 'Earlier name' }]);
+  await getButton(page, 'Save anyway').click();
+
+  await expect(page.getByRole('heading', { name: 'Later name' })).toBeVisible();
 });
 
 test('a report can be edited and deleted in My Contributions', async ({ page, device, stack }) => {

@@ -1,5 +1,10 @@
 import { ApiClient } from '../dev/stack/apiClient';
-import { getButton, getVisibleText, openMyContributions } from './support/community';
+import {
+  changeShelterName,
+  getButton,
+  getVisibleText,
+  openMyContributions,
+} from './support/community';
 import { expect, test } from './support/fixtures';
 import {
   confirmSheet,
@@ -173,11 +178,7 @@ test('a moderator corrects a shelter and then approves it', async ({ page, devic
   await openQueueItem(page);
 
   await page.getByRole('button', { name: /^Correct details/ }).click();
-  await getButton(page, 'Change: Name and details').click();
-  await page.getByRole('textbox', { name: 'Name', exact: true }).fill('Pine Street School');
-  await getButton(page, 'Continue').click();
-  await expect(page.getByText('What does it offer?')).toBeVisible();
-  await getButton(page, 'Continue').click();
+  await changeShelterName(page, 'Pine Street School');
   await getButton(page, 'Save changes').click();
   await expect(page.getByText('Corrected Pine Street Gym')).toBeVisible();
   await getButton(page, 'Approve').click();

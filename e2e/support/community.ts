@@ -44,3 +44,12 @@ export async function chooseFromLibrary(page: Page, names: SampleMediaName[]): P
   await getButton(page, 'Library').click();
   await (await fileChooser).setFiles(names.map(getSampleMediaPath));
 }
+
+/** Changes the name in the open editor and returns to its review step. */
+export async function changeShelterName(page: Page, name: string): Promise<void> {
+  await getButton(page, 'Change: Name and details').click();
+  await page.getByRole('textbox', { name: 'Name', exact: true }).fill(name);
+  await getButton(page, 'Continue').click();
+  await expect(page.getByText('What does it offer?')).toBeVisible();
+  await getButton(page, 'Continue').click();
+}

@@ -2,6 +2,7 @@ import { useNavigation, usePreventRemove, type NavigationAction } from '@react-n
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { isApiError } from '../../api/apiError';
 import { useUpdateShelterMutation, type Shelter } from '../../api/generated/api';
 import { ConfirmDialog, TextField } from '../../components/common';
 import { MAX_COMMENT_LENGTH } from '../../domain/contributions';
@@ -29,6 +30,7 @@ export function EditShelterWizard({ shelter }: { shelter: Shelter }): ReactNode 
   const [reason, setReason] = useState('');
   const [isSaved, setIsSaved] = useState(false);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  const [conflictingFields, setConflictingFields] = useState<ShelterFields | null>(null);
   const form = useShelterForm(createShelterFormValues(original));
 
   usePreventRemove(form.formState.isDirty && !isSaved, ({ data }) => setBlockedAction(data.action));
@@ -39,10 +41,12 @@ export function EditShelterWizard({ shelter }: { shelter: Shelter }): ReactNode 
     }
   }, [isSaved, navigation]);
 
-  function saveChanges(fields: ShelterFields): void {
+  /** Without `expectedUpdatedAt`, the changed fields replace whatever was saved meanwhile. */
+  function sendChanges(fields: ShelterFields, expectedUpdatedAt?: string): void {
     const shelterPatch = {
       ...getChangedFields(fields, original),
       reason: reason.trim() || undefined,
+      expectedUpdatedAt,
     };
     void sendContribution({
       send: () =>
@@ -52,8 +56,22 @@ export function EditShelterWizard({ shelter }: { shelter: Shelter }): ReactNode 
         }).unwrap(),
       successMessage: t('wizard.edit.done'),
       onSuccess: () => setIsSaved(true),
+      onError: error => {
+        const isConflict = isApiError(error) && error.code === 'review_conflict';
+        setConflictingFields(isConflict ? fields : null);
+        return isConflict;
+      },
       retry: form.handleSubmit(saveChanges),
     });
+  }
+
+  function saveChanges(fields: ShelterFields): void {
+    sendChanges(fields, original.updatedAt);
+  }
+
+  function overwriteChanges(fields: ShelterFields): void {
+    setConflictingFields(null);
+    sendChanges(fields);
   }
 
   return (
@@ -79,6 +97,15 @@ export function EditShelterWizard({ shelter }: { shelter: Shelter }): ReactNode 
         reviewNote={
           shelter.status === 'verified' && !isCorrection ? t('wizard.edit.note') : undefined
         }
+      />
+      <ConfirmDialog
+        isVisible={conflictingFields !== null}
+        title={t('wizard.edit.conflict.title')}
+        message={t('wizard.edit.conflict.message')}
+        confirmLabel={t('wizard.edit.conflict.confirm')}
+        cancelLabel={t('discardChanges.cancel')}
+        onConfirm={() => conflictingFields && overwriteChanges(conflictingFields)}
+        onCancel={() => setConflictingFields(null)}
       />
       <ConfirmDialog
         isVisible={blockedAction !== null}
