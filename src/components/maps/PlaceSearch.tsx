@@ -9,8 +9,11 @@ import { PlaceSuggestionList } from './PlaceSuggestionList';
 
 const MAX_QUERY_LENGTH = 100;
 
+const isSearchable = (text: string): boolean => text.trim().length >= MIN_QUERY_LENGTH;
+
 interface PlaceSearchProps {
   onSelect: (place: PlaceSuggestion) => void;
+  onSuggestionsToggle?: (isOpen: boolean) => void;
   /** Focuses the field on mount, or when it becomes true. */
   shouldFocus?: boolean;
   /** Uses a shadow instead of a border, for use on a map. */
@@ -22,6 +25,7 @@ interface PlaceSearchProps {
 /** A search field with its suggestions below it. The field is cleared after a selection. */
 export function PlaceSearch({
   onSelect,
+  onSuggestionsToggle,
   shouldFocus = false,
   isFloating = false,
   trailing,
@@ -44,6 +48,7 @@ export function PlaceSearch({
   const changeText = (nextText: string): void => {
     setText(nextText);
     setIsSubmitted(false);
+    onSuggestionsToggle?.(isSearchable(nextText));
   };
 
   const selectPlace = (place: PlaceSuggestion): void => {
@@ -82,7 +87,7 @@ export function PlaceSearch({
         )}
         {text === '' && trailing}
       </View>
-      {query.length >= MIN_QUERY_LENGTH && (
+      {isSearchable(text) && (
         <View style={[styles.suggestions, surfaceStyle]}>
           <PlaceSuggestionList
             query={query}

@@ -26,10 +26,12 @@ const SHELTERS = [ANNEX, SCHOOL, CHAPEL];
 
 const ROW_LABEL = /^(School|Chapel|Annex), /;
 
-async function findRowNames() {
-  const rows = await screen.findAllByRole('button', { name: ROW_LABEL });
+function getRowNames() {
+  const rows = screen.getAllByRole('button', { name: ROW_LABEL });
   return rows.map(row => row.props.accessibilityLabel.split(',')[0]);
 }
+
+const findRowNames = () => waitFor(getRowNames);
 
 async function renderOffline(shelters) {
   const storage = await createStorageWithShelters(shelters);
@@ -143,7 +145,7 @@ test('follows the device as it moves', async () => {
 
   await act(() => services.location.moveTo(ANNEX));
 
-  await waitFor(async () => expect(await findRowNames()).toEqual(['Annex', 'Chapel', 'School']));
+  await waitFor(() => expect(getRowNames()).toEqual(['Annex', 'Chapel', 'School']));
 });
 
 test('"Search this area" measures the list from the centre of the map', async () => {
@@ -154,7 +156,7 @@ test('"Search this area" measures the list from the centre of the map', async ()
   await fireEvent(screen.getByTestId('map'), 'regionChange', region, true);
   await fireEvent.press(screen.getByRole('button', { name: 'Search this area' }));
 
-  await waitFor(async () => expect(await findRowNames()).toEqual(['Annex', 'Chapel', 'School']));
+  await waitFor(() => expect(getRowNames()).toEqual(['Annex', 'Chapel', 'School']));
 });
 
 test('"Enable location" opens the system settings when the permission is blocked', async () => {

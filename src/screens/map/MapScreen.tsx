@@ -36,6 +36,7 @@ export function MapScreen({ navigation }: TabScreenProps<'Map'>): ReactNode {
   useRetryToast(nearest.list?.entries.length ? nearest.error : undefined, nearest.refetch);
 
   const [sheetIndex, setSheetIndex] = useState(SHEET_INDEX.half);
+  const [isSearching, setIsSearching] = useState(false);
   const layout = useMapLayout(sheetIndex);
   const camera = useMapCamera(
     origin,
@@ -45,6 +46,7 @@ export function MapScreen({ navigation }: TabScreenProps<'Map'>): ReactNode {
   const isLocating = origin === null && location.status === 'locating';
   // On a weak connection the first list must not share its bandwidth with the pins.
   const isAwaitingList = isLocating || (nearest.list === null && nearest.isFetching);
+  const hasQuickFilters = !layout.isCompact && !isSearching && sheetIndex !== SHEET_INDEX.expanded;
 
   const showPlace = (place: PlaceSuggestion): void => {
     if (place.shelterId) {
@@ -74,12 +76,13 @@ export function MapScreen({ navigation }: TabScreenProps<'Map'>): ReactNode {
         top={layout.searchTop}
         shouldFocus={origin === null && !isLocating}
         onSelect={showPlace}
+        onSuggestionsToggle={setIsSearching}
       />
       <View style={[styles.overlay, { top: layout.overlayTop }]}>
         <View style={styles.banner} onLayout={layout.handleBannerLayout}>
           <AlertBanner />
         </View>
-        {!layout.isCompact && sheetIndex !== SHEET_INDEX.expanded && <QuickFilters />}
+        {hasQuickFilters && <QuickFilters />}
       </View>
       <MapControls
         bottom={layout.mapPadding.bottom}

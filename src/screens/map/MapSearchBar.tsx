@@ -15,9 +15,10 @@ interface MapSearchBarProps {
   top: number;
   shouldFocus: boolean;
   onSelect: (place: PlaceSuggestion) => void;
+  onSuggestionsToggle: (isOpen: boolean) => void;
 }
 
-export function MapSearchBar({ top, shouldFocus, onSelect }: MapSearchBarProps): ReactNode {
+export function MapSearchBar({ top, ...searchProps }: MapSearchBarProps): ReactNode {
   const { t } = useTranslation('shelters');
   const count = countActiveFilters(useAppSelector(selectShelterFilter));
   const [isFilterOpen, setIsFilterOpen] = useState(false);
@@ -36,12 +37,7 @@ export function MapSearchBar({ top, shouldFocus, onSelect }: MapSearchBarProps):
 
   return (
     <View style={[styles.bar, { top }]}>
-      <PlaceSearch
-        isFloating
-        shouldFocus={shouldFocus}
-        onSelect={onSelect}
-        trailing={filterButton}
-      />
+      <PlaceSearch isFloating {...searchProps} trailing={filterButton} />
       {isFilterOpen && <FilterSheet onClose={() => setIsFilterOpen(false)} />}
     </View>
   );
