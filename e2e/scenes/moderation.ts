@@ -17,6 +17,7 @@ import {
   submitShelter,
   submitVerifiedShelter,
 } from '../support/moderation';
+import { holdNextRequest } from '../support/requests';
 import type { Scene } from '../support/scenes';
 import { launchSignedIn } from '../support/signIn';
 
@@ -127,6 +128,21 @@ export const scenes: Scene[] = [
       await device.setOffline(false);
       await expect(page.getByText('Moderators only')).toBeVisible();
       await capture('signed-out');
+    },
+  },
+  {
+    name: 'item states',
+    options: EMPTY_BLANK,
+    async run({ page, device, stack, capture }) {
+      const itemUrl = `${stack.apiUrl}/moderation/queue/${await submitShelter(stack)}`;
+      await openQueue(device, stack);
+      const request = holdNextRequest(page, itemUrl);
+      await getVisibleText(page, SHELTER_NAME).click();
+      await capture('item-loading');
+      await page.route(itemUrl, route => route.abort());
+      await (await request).abort();
+      await expect(getButton(page, 'Retry')).toBeVisible();
+      await capture('item-error');
     },
   },
   {

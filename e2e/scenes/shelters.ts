@@ -37,6 +37,17 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'crash',
+    options: { dataset: 'empty', baseMap: 'blank' },
+    async run({ page, device, stack, capture }) {
+      // A shelter without its fields fails to render.
+      await page.route(`${stack.apiUrl}/shelters/0*`, route => route.fulfill({ json: {} }));
+      await device.launch({ initialUrl: UNKNOWN_SHELTER_LINK });
+      await expect(page.getByRole('button', { name: 'Reopen the app' })).toBeVisible();
+      await capture('crash');
+    },
+  },
+  {
     name: 'sheets',
     async run({ page, device, capture }) {
       await device.launch();

@@ -1,6 +1,14 @@
 import { ApiClient } from '../../dev/stack/apiClient';
-import { chooseFromLibrary, continueToStep, getButton, SHELTER_NAME } from '../support/community';
+import {
+  changeShelterName,
+  chooseFromLibrary,
+  continueToStep,
+  getButton,
+  openMyContributions,
+  SHELTER_NAME,
+} from '../support/community';
 import { expect } from '../support/fixtures';
+import { holdNextRequest } from '../support/requests';
 import type { Scene } from '../support/scenes';
 import { launchSignedIn } from '../support/signIn';
 
@@ -68,6 +76,32 @@ export const scenes: Scene[] = [
       await getButton(page, 'Edit').click();
       await expect(getButton(page, 'Save changes')).toBeVisible();
       await capture('edit');
+    },
+  },
+  {
+    name: 'editing states',
+    options: { dataset: 'empty', baseMap: 'blank' },
+    async run({ page, device, stack, capture }) {
+      const owner = await ApiClient.signIn(stack, 'Test user 1');
+      const shelterId = await owner.createShelter({ name: SHELTER_NAME });
+      const shelterUrl = `${stack.apiUrl}/shelters/${shelterId}`;
+      await launchSignedIn(device, owner.session);
+      await openMyContributions(page, 'Shelters');
+      const request = holdNextRequest(page, shelterUrl);
+      await getButton(page, `Edit, ${SHELTER_NAME}`).click();
+      await capture('edit-loading');
+      await page.route(shelterUrl, route => route.abort());
+      await (await request).abort();
+      await expect(page.getByText("Couldn't load")).toBeVisible();
+      await capture('edit-error');
+
+      await page.unroute(shelterUrl);
+      await getButton(page, 'Retry').click();
+      await changeShelterName(page, 'Another name');
+      await stack.query('UPDATE shelters SET updated_at = now()');
+      await getButton(page, 'Save changes').click();
+      await expect(getButton(page, 'Save anyway')).toBeVisible();
+      await capture('edit-conflict');
     },
   },
 ];
