@@ -56,7 +56,7 @@ function Trip({
     return (
       <Frame>
         <Notice tone="danger" message={t(`trip.problems.${problem}`, { name: destination.name })} />
-        <Backup {...situation} excludedId={destination.shelterId} />
+        <Backup {...situation} excludedId={shelter?.id ?? destination.shelterId} />
         <Button
           label={t('trip.end')}
           variant="text"
