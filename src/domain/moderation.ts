@@ -1,6 +1,5 @@
 import { getDistanceMeters, type Coordinates } from './coordinates';
 
-export const MAX_REASON_LENGTH = 500;
 export const MAX_OCCUPANCY = 1_000_000;
 const MAX_ARRIVAL_DISTANCE_METERS = 500;
 

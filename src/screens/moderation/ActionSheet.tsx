@@ -13,7 +13,7 @@ import {
   Text,
   TextField,
 } from '../../components/common';
-import { MAX_REASON_LENGTH } from '../../domain/moderation';
+import { MAX_COMMENT_LENGTH } from '../../domain/contributions';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type translations from '../../i18n/locales/en/moderation.json';
@@ -116,7 +116,7 @@ export function ActionSheet({ request, onClose, onCompleted }: ActionSheetProps)
         value={reason}
         onChangeText={setReason}
         multiline
-        maxLength={MAX_REASON_LENGTH}
+        maxLength={MAX_COMMENT_LENGTH}
         hint={t('reason.hint')}
         error={hasTriedSubmit && isReasonMissing ? t('reason.missing') : undefined}
       />
