@@ -20,7 +20,8 @@ function pressRefresh() {
   return fireEvent.press(screen.getByRole('button', { name: 'Check for alerts now' }));
 }
 
-afterEach(() => jest.useRealTimers());
+// For every test: switching back to real timers within this file stalls the next render.
+beforeEach(() => jest.useFakeTimers());
 
 test('a card shows the event, severity, headline, area and times with their zone', async () => {
   await renderAlerts(createAlertList([createAlert()]));
@@ -61,7 +62,6 @@ test('going offline withdraws "no alerts"', async () => {
 });
 
 test('the list is fetched again after 5 minutes', async () => {
-  jest.useFakeTimers();
   const { server } = await renderAlerts(createAlertList([]));
   await screen.findByText('No active alerts');
   await act(() => jest.advanceTimersByTimeAsync(60_000));
@@ -73,7 +73,6 @@ test('the list is fetched again after 5 minutes', async () => {
 });
 
 test('a failed check is retried after 30 seconds', async () => {
-  jest.useFakeTimers();
   const { server } = await renderAlerts(undefined);
   await screen.findByText("Can't check alerts");
   server.routes['GET /alerts'] = createAlertList([]);
