@@ -1,9 +1,15 @@
 /** A stand-in for an operator's segment-speed feed: a traffic jam in the sample town's centre. */
 import { writeFile } from 'node:fs/promises';
+import { createRequire } from 'node:module';
 import path from 'node:path';
 
-import { getDistanceMeters } from '../../src/domain/coordinates';
+import type * as CoordinatesModule from '../../src/domain/coordinates';
 import { createSampleTown, getGridCoordinates } from './index';
+
+// src/ is CommonJS, and under Playwright on Node 20 an `import` finds none of its named exports.
+const { getDistanceMeters } = createRequire(import.meta.url)(
+  '../../src/domain/coordinates',
+) as typeof CoordinatesModule;
 
 const JAM_CENTER = getGridCoordinates({ column: 30, row: 11 });
 /** Innermost first. */
