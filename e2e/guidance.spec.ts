@@ -66,7 +66,7 @@ test.describe('with shelters of known facilities', () => {
 
     await device.launch();
 
-    await expect(page.getByText('Take cover where you are')).toBeVisible();
+    await expect(page.getByRole('heading', { name: 'Take cover where you are' })).toBeVisible();
     await expect(getButton(page, /^Distant bunker/)).toBeAttached();
     await expect(getButton(page, /^(Route to|Walk there)/)).toHaveCount(0);
   });

@@ -33,7 +33,7 @@ export function Notice({ message, title, tone = 'neutral', icon, action }: Notic
       <Icon name={icon ?? DEFAULT_ICONS[tone]} size={20} color={tone} />
       <View style={styles.text}>
         {title ? (
-          <Text variant="label" color={tone}>
+          <Text role="heading" variant="label" color={tone}>
             {title}
           </Text>
         ) : null}
