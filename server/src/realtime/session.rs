@@ -2,9 +2,11 @@
 
 use std::collections::VecDeque;
 use std::sync::Arc;
+use std::time::Duration;
 
 use actix::{Actor, ActorContext, ActorFutureExt, AsyncContext, StreamHandler, WrapFuture};
 use actix_web_actors::ws::{self, CloseCode, WebsocketContext};
+use rand::Rng;
 use tokio::sync::{OwnedSemaphorePermit, mpsc};
 
 use super::SocketHub;
@@ -135,7 +137,12 @@ impl Actor for Session {
                 outbound.poll_recv(task)
             }));
         }
-        socket.run_interval(self.hub.heartbeat_interval, Self::send_heartbeat);
+        let interval = self.hub.heartbeat_interval;
+        let first_delay = choose_first_heartbeat_delay(interval, &mut rand::rng());
+        socket.run_later(first_delay, move |session, socket| {
+            session.send_heartbeat(socket);
+            socket.run_interval(interval, Self::send_heartbeat);
+        });
         let shutdown = self.hub.shutdown.clone().cancelled_owned();
         socket.spawn(
             shutdown
@@ -193,6 +200,12 @@ impl StreamHandler<Outbound> for Session {
     }
 }
 
+/// Random, so that sockets that open together, as after a restart, do not send every heartbeat
+/// together and delay requests.
+fn choose_first_heartbeat_delay(interval: Duration, rng: &mut impl Rng) -> Duration {
+    rng.random_range(interval / 4..=interval)
+}
+
 fn send_message(socket: &mut Socket, message: &ServerMessage) {
     socket.text(serde_json::to_string(message).expect("a ServerMessage always serializes"));
 }
@@ -204,4 +217,34 @@ fn send_error(socket: &mut Socket, code: SocketErrorCode) {
 fn close_socket(socket: &mut Socket, code: CloseCode) {
     socket.close(Some(code.into()));
     socket.stop();
+}
+
+#[cfg(test)]
+mod tests {
+    use itertools::Itertools;
+    use rand::SeedableRng;
+    use rand::rngs::StdRng;
+
+    use super::*;
+
+    const INTERVAL: Duration = Duration::from_secs(25);
+
+    fn choose_delays(socket_count: usize) -> Vec<Duration> {
+        let mut rng = StdRng::seed_from_u64(1);
+        (0..socket_count)
+            .map(|_| choose_first_heartbeat_delay(INTERVAL, &mut rng))
+            .collect()
+    }
+
+    #[test]
+    fn the_first_heartbeat_is_due_within_one_interval() {
+        assert!(choose_delays(5000).iter().all(|delay| *delay <= INTERVAL));
+    }
+
+    #[test]
+    fn no_second_has_the_heartbeats_of_a_tenth_of_the_sockets() {
+        let counts_by_second = choose_delays(5000).iter().counts_by(Duration::as_secs);
+
+        assert!(counts_by_second.values().all(|&count| count < 500));
+    }
 }
