@@ -23,7 +23,7 @@ const PING_IDLE_THRESHOLD: Duration = Duration::from_secs(1);
 /// Separate pools, so that one kind of work cannot take the connections of another.
 #[derive(Clone)]
 pub struct Pools {
-    /// Nearest-shelter and alert reads.
+    /// Nearest-shelter, shelter-detail and alert reads, which must not wait behind slow commits.
     pub priority_reads: PgPool,
     /// All other requests. Handlers extract it as `web::Data<PgPool>`.
     pub requests: PgPool,

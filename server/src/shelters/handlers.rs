@@ -133,11 +133,11 @@ pub async fn list_shelter_pins(
 )]
 #[get("/shelters/{id}")]
 pub async fn get_shelter(
-    pool: web::Data<PgPool>,
+    pools: web::Data<Pools>,
     id: web::Path<Uuid>,
     OptionalUser(user): OptionalUser,
 ) -> ApiResult<web::Json<Shelter>> {
-    let pool = pool.get_ref();
+    let pool = &pools.priority_reads;
     let mut shelter = find_shelter(pool, *id).await?;
     if shelter.is_none()
         && let Some(survivor_id) = find_survivor_id(pool, *id).await?
