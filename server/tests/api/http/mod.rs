@@ -1,3 +1,4 @@
+mod compression;
 mod conditional;
 mod health;
 mod load_shedding;
